@@ -1,0 +1,11 @@
+import type { FileStorage } from '@/services/file-storage';
+
+/** A file outside the app: in the photo library, or handed to the share sheet. */
+export interface ExportedFile {
+  fileName: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export async function readExportedFile(files: FileStorage, uri: string): Promise<ExportedFile> {
+  return { fileName: uri.slice(uri.lastIndexOf('/') + 1), bytes: await files.readBytes(uri) };
+}

@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const licensesMessages = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, ko: {} });

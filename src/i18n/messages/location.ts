@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const locationMessages = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, ko: {} });

@@ -1,0 +1,34 @@
+import type { ComponentType, Ref } from 'react';
+
+import type { DeviceOrientation } from '@/core/geometry';
+
+export type CameraFacing = 'back' | 'front';
+export type FlashMode = 'off' | 'auto' | 'on' | 'torch';
+
+export interface CameraHandle {
+  /**
+   * Resolves with the URI of an unmirrored JPEG in the cache, which the caller then owns. Its EXIF
+   * Orientation makes it upright. Rejects with `cameraFailed` or `storageFull`.
+   */
+  takePhoto: () => Promise<string>;
+}
+
+export interface CameraViewProps {
+  ref: Ref<CameraHandle>;
+  /** False stops the camera and the orientation sensor. Keep it true until `takePhoto` settles. */
+  isActive: boolean;
+  facing: CameraFacing;
+  flashMode: FlashMode;
+  /** 0 (no zoom) to 1 (the camera's maximum). The resulting factor is unknown. */
+  zoom: number;
+  /** `takePhoto` may be called only while the last reported value is true. */
+  onReadyChange: (isReady: boolean) => void;
+  onOrientationChange: (orientation: DeviceOrientation) => void;
+  /** The camera could not start. Remount the view to try again. */
+  onError: (error: Error) => void;
+}
+
+export interface Camera {
+  /** Fills its parent, which must be 3:4. Mount it only after the camera permission is granted. */
+  View: ComponentType<CameraViewProps>;
+}

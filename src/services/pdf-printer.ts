@@ -1,0 +1,9 @@
+import type { Size } from '@/core/geometry';
+
+export interface PdfPrinter {
+  /**
+   * Prints `html` without margins and resolves with the URI of a PDF in the cache, which the caller
+   * owns. Images must be data URIs. Rejects with `printFailed` or `storageFull`.
+   */
+  printToPdf: (html: string, pageSizePt: Size) => Promise<string>;
+}
