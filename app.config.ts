@@ -1,0 +1,89 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishLocale from './assets/locales/en.json';
+import packageJson from './package.json';
+
+const APPLICATION_ID = 'app.timestampsitephotocamera';
+const LANGUAGES = ['en', 'ja', 'zh-Hans', 'ko'];
+const BRAND_COLOR = '#FFC61A';
+const SPLASH_COLOR = '#0E0F11';
+
+const iosStrings = englishLocale.ios;
+
+const config: ExpoConfig = {
+  name: iosStrings.CFBundleDisplayName,
+  slug: packageJson.name,
+  scheme: 'timestampsitephotocamera',
+  version: packageJson.version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/app-icon.png',
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // `orientation: 'portrait'` also allows upside down, where expo-camera crops photos wrongly.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-monochrome.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-iap',
+    [
+      'expo-camera',
+      {
+        cameraPermission: iosStrings.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: iosStrings.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    // The app shows neither the library read prompt nor the motion prompt. The App Store requires
+    // both strings because the libraries link those APIs.
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: iosStrings.NSPhotoLibraryAddUsageDescription,
+        photosPermission: iosStrings.NSPhotoLibraryUsageDescription,
+        granularPermissions: [],
+        isAccessMediaLocationEnabled: true,
+      },
+    ],
+    ['expo-sensors', { motionPermission: iosStrings.NSMotionUsageDescription }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icons/splash.png', imageWidth: 112, backgroundColor: SPLASH_COLOR },
+    ],
+  ],
+};
+
+export default config;
