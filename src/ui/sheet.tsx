@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { IconButton } from './icon-button';
+import { KeyboardSafeView } from './keyboard-safe-view';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { RADIUS, SPACING, TRANSITION_DURATION_MS, usePalette } from './theme';
+
+const CLOSING_DRAG_DISTANCE = 96;
+const CLOSING_DRAG_VELOCITY = 800;
+
+interface SheetProps {
+  title: string;
+  /** Called for the close button, a swipe, the scrim and Android Back. The parent unmounts the sheet. */
+  onClose: () => void;
+  /** Usually `ScrollContent` or a list, followed by `Footer`. */
+  children: ReactNode;
+}
+
+/** A bottom sheet that is as tall as its content and stays above the keyboard. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  const swipe = Gesture.Pan()
+    .activeOffsetY(SPACING.sm)
+    .onUpdate(({ translationY }) => {
+      dragOffset.set(Math.max(0, translationY));
+    })
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > CLOSING_DRAG_DISTANCE || velocityY > CLOSING_DRAG_VELOCITY) {
+        scheduleOnRN(onClose);
+      }
+      // The parent may keep the sheet open, for example to ask about unsaved text.
+      dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
+    });
+
+  return (
+    <Overlay onClose={onClose}>
+      <KeyboardSafeView style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}>
+        <Animated.View
+          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+          exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+          style={styles.slider}
+        >
+          <Animated.View
+            style={[
+              styles.sheet,
+              { backgroundColor: palette.sheet, paddingBottom: insets.bottom },
+              dragStyle,
+            ]}
+          >
+            <GestureDetector gesture={swipe}>
+              <View collapsable={false}>
+                <View style={[styles.handle, { backgroundColor: palette.switchTrack }]} />
+                <View style={styles.header}>
+                  <Text variant="sheetTitle" role="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                </View>
+              </View>
+            </GestureDetector>
+            {children}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardSafeView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'flex-end' },
+  slider: { flexShrink: 1 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  title: { flex: 1, paddingLeft: SPACING.md },
+});
