@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+
+import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
+import initializeCanvasKit, { type CanvasKit } from 'canvaskit-wasm/full';
+
+import { createStampGraphics, type StampFontName } from '@/stamp/stamp-fonts';
+import type { SkiaApi, StampGraphics } from '@/stamp/stamp-graphics';
+
+const FONT_PATHS: Record<StampFontName, string> = {
+  interMedium: '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
+  interBold: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+  notoSansJp: '@expo-google-fonts/noto-sans-jp/500Medium/NotoSansJP_500Medium.ttf',
+  notoSansSc: '@expo-google-fonts/noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf',
+  notoSansKr: '@expo-google-fonts/noto-sans-kr/500Medium/NotoSansKR_500Medium.ttf',
+};
+
+let graphicsPromise: Promise<StampGraphics> | null = null;
+
+async function createNodeGraphics(): Promise<StampGraphics> {
+  // Skia's Jest environment has already loaded CanvasKit.
+  const globals: { CanvasKit?: CanvasKit } = globalThis;
+  globals.CanvasKit ??= await initializeCanvasKit();
+  // The package declares its types once per build format, and TypeScript treats them as distinct.
+  const skia = JsiSkApi(globals.CanvasKit) as unknown as SkiaApi;
+  return createStampGraphics(skia, (name) =>
+    skia.Data.fromBytes(readFileSync(require.resolve(FONT_PATHS[name]))),
+  );
+}
+
+/** Loads Skia on CanvasKit with the stamp's fonts, once. It uses no timer. */
+export function loadNodeGraphics(): Promise<StampGraphics> {
+  graphicsPromise ??= createNodeGraphics();
+  return graphicsPromise;
+}

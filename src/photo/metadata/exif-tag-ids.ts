@@ -1,0 +1,46 @@
+export const IMAGE_TAGS = {
+  make: 0x010f,
+  model: 0x0110,
+  orientation: 0x0112,
+  xResolution: 0x011a,
+  yResolution: 0x011b,
+  resolutionUnit: 0x0128,
+  software: 0x0131,
+  dateTime: 0x0132,
+  yCbCrPositioning: 0x0213,
+} as const;
+
+export const EXIF_TAGS = {
+  exposureTime: 0x829a,
+  fNumber: 0x829d,
+  iso: 0x8827,
+  exifVersion: 0x9000,
+  dateTimeOriginal: 0x9003,
+  dateTimeDigitized: 0x9004,
+  offsetTime: 0x9010,
+  offsetTimeOriginal: 0x9011,
+  offsetTimeDigitized: 0x9012,
+  componentsConfiguration: 0x9101,
+  focalLength: 0x920a,
+  subSecTimeOriginal: 0x9291,
+  flashpixVersion: 0xa000,
+  colorSpace: 0xa001,
+  pixelXDimension: 0xa002,
+  pixelYDimension: 0xa003,
+  lensMake: 0xa433,
+  lensModel: 0xa434,
+} as const;
+
+export const GPS_TAGS = {
+  versionId: 0x00,
+  latitudeRef: 0x01,
+  latitude: 0x02,
+  longitudeRef: 0x03,
+  longitude: 0x04,
+  altitudeRef: 0x05,
+  altitude: 0x06,
+  timeStamp: 0x07,
+  mapDatum: 0x12,
+  dateStamp: 0x1d,
+  horizontalError: 0x1f,
+} as const;

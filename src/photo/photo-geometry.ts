@@ -1,0 +1,51 @@
+import type { Size } from '@/core/geometry';
+
+import type { HeifContainer, ImageContainer } from './container/image-container';
+
+export const EXIF_ORIENTATION_NORMAL = 1;
+/** Orientations 5 to 8 exchange the width and the height. */
+const FIRST_TRANSPOSED_ORIENTATION = 5;
+const MAX_JPEG_EDGE_PX = 65_500;
+
+function isTransposed(container: ImageContainer, exifOrientation: number): boolean {
+  // A HEIF file's own rotation takes precedence over the copy in its EXIF.
+  if (container.decoder === 'system' && container.quarterTurnCount !== null) {
+    return container.quarterTurnCount % 2 === 1;
+  }
+  return exifOrientation >= FIRST_TRANSPOSED_ORIENTATION;
+}
+
+export function getUprightSize(container: ImageContainer, exifOrientation: number): Size {
+  const { width, height } = container.storedSize;
+  return isTransposed(container, exifOrientation)
+    ? { width: height, height: width }
+    : { width, height };
+}
+
+/** Never enlarges. */
+export function limitSize({ width, height }: Size, maxLongEdgePx: number): Size {
+  const longEdgePx = Math.max(width, height);
+  const scale = Math.min(longEdgePx, maxLongEdgePx, MAX_JPEG_EDGE_PX) / longEdgePx;
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/**
+ * Returns the orientation that is left to apply after the OS converted a HEIF file. Every decoder
+ * applies the container's rotation, but only some apply one that is in EXIF alone. The converted
+ * shape reveals a skipped quarter turn; a skipped half turn cannot be detected.
+ */
+export function getOrientationAfterConversion(
+  container: HeifContainer,
+  exifOrientation: number,
+  convertedSize: Size,
+): number {
+  const isLandscape = ({ width, height }: Size): boolean => width > height;
+  const isSideways =
+    isLandscape(convertedSize) !== isLandscape(getUprightSize(container, exifOrientation));
+  return container.quarterTurnCount === null && isSideways
+    ? exifOrientation
+    : EXIF_ORIENTATION_NORMAL;
+}
