@@ -1,0 +1,279 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { CameraView, type CameraViewProps as NativeProps } from 'expo-camera';
+import { Accelerometer } from 'expo-sensors';
+import { createRef } from 'react';
+
+import type { CameraHandle, CameraViewProps } from '@/services/camera';
+import { setFreeDiskSpace } from '@test/set-free-disk-space';
+import { setPlatform } from '@test/set-platform';
+
+import { DeviceCameraView } from './device-camera-view';
+
+const PICTURE = { uri: 'file:///cache/Camera/a.jpg', width: 4, height: 3, format: 'jpg' } as const;
+
+const takePicture = jest.fn<Promise<unknown>, []>();
+const sensorListeners = new Set<Parameters<typeof Accelerometer.addListener>[0]>();
+
+function getNativeProps() {
+  return screen.UNSAFE_getByType(CameraView).props as NativeProps;
+}
+
+function emitCameraReady() {
+  act(() => getNativeProps().onCameraReady?.());
+}
+
+function emitGravity(x: number, y: number, z: number) {
+  act(() => sensorListeners.forEach((listener) => listener({ x, y, z, timestamp: 0 })));
+}
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+function delayNextPicture(delayMs: number, uri: string = PICTURE.uri) {
+  takePicture.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(() => resolve({ ...PICTURE, uri }), delayMs)),
+  );
+}
+
+function renderCamera(initialProps: Partial<CameraViewProps> = {}) {
+  const ref = createRef<CameraHandle>();
+  const callbacks = {
+    onReadyChange: jest.fn(),
+    onOrientationChange: jest.fn(),
+    onError: jest.fn(),
+  };
+  const createView = (props: Partial<CameraViewProps>) => (
+    <DeviceCameraView
+      ref={ref}
+      isActive
+      facing="back"
+      flashMode="off"
+      zoom={0}
+      {...callbacks}
+      {...initialProps}
+      {...props}
+    />
+  );
+  render(createView({}));
+  /** The URI or the error of each settled `takePhoto` call. */
+  const results: unknown[] = [];
+  const recordResult = (result: unknown) => results.push(result);
+  return {
+    ...callbacks,
+    results,
+    setProps: (props: Partial<CameraViewProps>) => screen.rerender(createView(props)),
+    startCapture: () =>
+      act(async () => {
+        void ref.current?.takePhoto().then(recordResult, recordResult);
+        await jest.advanceTimersByTimeAsync(0);
+      }),
+  };
+}
+
+function renderReadyCamera(props: Partial<CameraViewProps> = {}) {
+  const camera = renderCamera(props);
+  emitCameraReady();
+  return camera;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  takePicture.mockReset().mockResolvedValue(PICTURE);
+  jest.spyOn(CameraView.prototype, 'render').mockReturnValue(<></>);
+  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(takePicture as never);
+  jest.spyOn(Accelerometer, 'setUpdateInterval').mockReturnValue();
+  jest.spyOn(Accelerometer, 'addListener').mockImplementation((listener) => {
+    sensorListeners.add(listener);
+    return { remove: () => sensorListeners.delete(listener) };
+  });
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+describe.each(['ios', 'android'] as const)('on %s', (os) => {
+  beforeEach(() => setPlatform(os));
+
+  it('resolves with the URI of the photo', async () => {
+    const camera = renderReadyCamera();
+    await camera.startCapture();
+    expect(camera.results).toEqual([PICTURE.uri]);
+  });
+
+  it('requests an unprocessed photo with its EXIF', async () => {
+    await renderReadyCamera().startCapture();
+    expect(takePicture).toHaveBeenCalledWith({ quality: 1, exif: true, skipProcessing: true });
+  });
+
+  it('rejects a capture before the camera is ready', async () => {
+    const camera = renderCamera();
+    await camera.startCapture();
+    expect(camera.results).toMatchObject([{ code: 'cameraFailed' }]);
+  });
+
+  it('rejects a concurrent capture and completes the first', async () => {
+    delayNextPicture(1000);
+    const camera = renderReadyCamera();
+    await camera.startCapture();
+    await camera.startCapture();
+    await advanceTime(1000);
+    expect(camera.results).toMatchObject([{ code: 'cameraFailed' }, PICTURE.uri]);
+  });
+
+  it('times out a capture, and does not return its late photo for the next one', async () => {
+    delayNextPicture(21_000, 'file:///cache/Camera/late.jpg');
+    delayNextPicture(2000);
+    const camera = renderReadyCamera();
+    await camera.startCapture();
+    await advanceTime(20_000);
+    await camera.startCapture();
+    await advanceTime(2000);
+    expect(camera.results).toMatchObject([{ code: 'cameraFailed' }, PICTURE.uri]);
+  });
+
+  it('reports full storage when the result has no URI and no space is free', async () => {
+    takePicture.mockResolvedValue({ width: 4, height: 3 });
+    setFreeDiskSpace(0);
+    const camera = renderReadyCamera();
+    await camera.startCapture();
+    expect(camera.results).toMatchObject([{ code: 'storageFull' }]);
+  });
+
+  it('defers a stop and a flip during a capture', async () => {
+    delayNextPicture(1000);
+    const camera = renderReadyCamera();
+    await camera.startCapture();
+    camera.setProps({ isActive: false, facing: 'front' });
+    expect(getNativeProps()).toMatchObject({ active: true, facing: 'back' });
+  });
+
+  it('is not ready while inactive', () => {
+    const camera = renderReadyCamera();
+    camera.setProps({ isActive: false });
+    expect(camera.onReadyChange.mock.calls).toEqual([[false], [true], [false]]);
+  });
+
+  it('reports a mount error', () => {
+    const camera = renderCamera();
+    getNativeProps().onMountError?.({ message: 'Camera is in use' });
+    expect(camera.onError.mock.calls).toMatchObject([[{ code: 'cameraFailed' }]]);
+  });
+
+  it('reports a camera that never opens', async () => {
+    const camera = renderCamera();
+    await advanceTime(10_000);
+    expect(camera.onError.mock.calls).toMatchObject([[{ code: 'cameraFailed' }]]);
+  });
+
+  it.each([
+    ['back', 'auto', 'auto', false],
+    ['back', 'on', 'on', false],
+    ['back', 'torch', 'off', true],
+    ['front', 'off', 'off', false],
+    ['front', 'on', 'screen', false],
+    ['front', 'torch', 'screen', false],
+  ] as const)(
+    'maps facing=%s flashMode=%s to flash=%s',
+    (facing, flashMode, flash, enableTorch) => {
+      renderReadyCamera({ facing, flashMode });
+      expect(getNativeProps()).toMatchObject({ flash, enableTorch });
+    },
+  );
+});
+
+describe('on iOS only', () => {
+  it('stops the session and the sensor without unmounting', () => {
+    renderReadyCamera().setProps({ isActive: false });
+    expect(getNativeProps()).toMatchObject({
+      active: false,
+      responsiveOrientationWhenOrientationLocked: false,
+    });
+  });
+
+  it('becomes ready again a delay after a flip, without a native event', async () => {
+    const camera = renderReadyCamera();
+    camera.setProps({ facing: 'front' });
+    await advanceTime(599);
+    expect(camera.onReadyChange).toHaveBeenLastCalledWith(false);
+    await advanceTime(1);
+    expect(camera.onReadyChange).toHaveBeenLastCalledWith(true);
+  });
+
+  it('switches the torch on again after a restart', async () => {
+    const camera = renderReadyCamera({ flashMode: 'torch' });
+    camera.setProps({ isActive: false });
+    camera.setProps({ isActive: true });
+    expect(getNativeProps().enableTorch).toBe(false);
+    await advanceTime(600);
+    expect(getNativeProps().enableTorch).toBe(true);
+  });
+
+  it.each([
+    ['landscapeLeft', 90],
+    ['portraitUpsideDown', 180],
+    ['landscapeRight', 270],
+  ] as const)('rotation lock: reports %s as %i', (orientation, expected) => {
+    const camera = renderReadyCamera();
+    act(() => getNativeProps().onResponsiveOrientationChanged?.({ orientation }));
+    expect(getNativeProps().responsiveOrientationWhenOrientationLocked).toBe(true);
+    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
+  });
+});
+
+describe('on Android only', () => {
+  beforeEach(() => setPlatform('android'));
+
+  it('releases the camera and the sensor while inactive', () => {
+    renderReadyCamera().setProps({ isActive: false });
+    expect(screen.UNSAFE_queryByType(CameraView)).toBeNull();
+    expect(sensorListeners.size).toBe(0);
+  });
+
+  it('waits for the native event after a flip', async () => {
+    const camera = renderReadyCamera();
+    camera.setProps({ facing: 'front' });
+    await advanceTime(5000);
+    expect(camera.onReadyChange).toHaveBeenLastCalledWith(false);
+    emitCameraReady();
+    expect(camera.onReadyChange).toHaveBeenLastCalledWith(true);
+  });
+
+  it('withholds the screen flash until the front camera is open', () => {
+    renderReadyCamera({ flashMode: 'on' }).setProps({ facing: 'front' });
+    expect(getNativeProps().flash).toBe('off');
+  });
+
+  it.each([
+    [0.6, 0.8, 0],
+    [0.8, 0.6, 90],
+    [0, -1, 180],
+    [-1, 0, 270],
+  ])('rotation lock: reports gravity x=%d y=%d as %i', (x, y, expected) => {
+    const camera = renderReadyCamera();
+    emitGravity(-x, -y, 0);
+    emitGravity(x, y, 0);
+    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
+  });
+
+  it('phone pointed at the floor: stays landscape', () => {
+    const camera = renderReadyCamera();
+    emitGravity(1, 0, 0);
+    emitGravity(0.05, 0.08, -0.99);
+    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(90);
+  });
+
+  it.each([{ facing: 'front' }, { isActive: false }] as const)(
+    'reports portrait, as the camera does, after a rebind while flat (%j)',
+    (props) => {
+      const camera = renderReadyCamera();
+      emitGravity(1, 0, 0);
+      camera.setProps(props);
+      camera.setProps({});
+      emitGravity(0.05, 0.08, -0.99);
+      expect(camera.onOrientationChange).toHaveBeenLastCalledWith(0);
+    },
+  );
+});
