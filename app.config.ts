@@ -7,6 +7,12 @@ const APPLICATION_ID = 'app.timestampsitephotocamera';
 const LANGUAGES = ['en', 'ja', 'zh-Hans', 'ko'];
 const BRAND_COLOR = '#FFC61A';
 const SPLASH_COLOR = '#0E0F11';
+const INTER_DIRECTORY = './node_modules/@expo-google-fonts/inter';
+const INTER_FONTS = [
+  { weight: 400, path: `${INTER_DIRECTORY}/400Regular/Inter_400Regular.ttf` },
+  { weight: 600, path: `${INTER_DIRECTORY}/600SemiBold/Inter_600SemiBold.ttf` },
+  { weight: 700, path: `${INTER_DIRECTORY}/700Bold/Inter_700Bold.ttf` },
+];
 
 const iosStrings = englishLocale.ios;
 
@@ -46,7 +52,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-iap',
     [
       'expo-camera',
@@ -55,6 +61,13 @@ const config: ExpoConfig = {
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-font',
+      {
+        ios: { fonts: INTER_FONTS.map((font) => font.path) },
+        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER_FONTS }] },
       },
     ],
     ['expo-image-picker', { microphonePermission: false }],
