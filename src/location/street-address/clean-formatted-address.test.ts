@@ -157,6 +157,13 @@ describe('formatStreetAddress with formattedAddress (Android)', () => {
     expect(formatStreetAddress(createAddressParts(parts))).toBe(expected);
   });
 
+  it('keeps a name that is the abbreviated street', () => {
+    const formattedAddress = 'Oak St, Portland, OR';
+    const parts = createAddressParts({ name: 'Oak St', street: 'Oak Street', formattedAddress });
+
+    expect(formatStreetAddress(parts)).toBe(formattedAddress);
+  });
+
   it('accepts a Chinese village without a street', () => {
     const formattedAddress = '安徽省黄山市黟县宏村镇塔川村';
     const parts = createAddressParts({

@@ -38,8 +38,12 @@ function removePointsOfInterest(segments: string[], parts: AddressParts): string
   if (isoCountryCode === 'JP' && isWholeAddress) {
     return [firstSegment.replace(JAPANESE_BUILDING_NAME, '$1')];
   }
-  const isPointOfInterest = firstSegment === name && name !== street && !/\d/.test(name);
-  return isPointOfInterest && street !== null ? otherSegments : segments;
+  if (street === null || name !== firstSegment || name === street || /\d/.test(name))
+    return segments;
+  // `name` may be the street itself in another spelling, such as "Oak St" for "Oak Street".
+  const [streetPrefix = street] = street.split(' ');
+  const hasStreetSegment = otherSegments.some((segment) => segment.includes(`${streetPrefix} `));
+  return hasStreetSegment ? otherSegments : segments;
 }
 
 /** Reduces Android's `formattedAddress`, which is in the country's own order, to the stamp's parts. */
