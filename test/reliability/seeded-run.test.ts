@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { AppError } from '@/core/app-error';
 
-import { readCaptureIndex } from './captures';
+import { createDetails, readCaptureIndex, readFileText } from './captures';
 import { createQueueFixture, type QueueFixture } from './queue-fixture';
 import type { Effect } from './simulated-process';
 
@@ -76,6 +76,7 @@ async function runCaptures(app: QueueFixture, seed: number) {
 
   app.setInterceptor(injectFault);
   for (let captureIndex = 0; captureIndex < CAPTURE_COUNT; captureIndex++) {
+    if (app.isTerminated() || isDrawn('relaunch')) await relaunch();
     if (isDrawn('outageStart')) {
       app.phone.setState({ ...OUTAGES[counts.outages++ % OUTAGES.length] });
     }
@@ -87,7 +88,6 @@ async function runCaptures(app: QueueFixture, seed: number) {
       app.returnToForeground();
     }
     if (isDrawn('userRetry')) await saveUnsavedPhotos(app);
-    if (app.isTerminated() || isDrawn('relaunch')) await relaunch();
   }
 
   app.phone.setState(NO_OUTAGE);
@@ -121,6 +121,20 @@ describe('1,000 captures with random write failures, denials and restarts', () =
 
   it('has every capture in the library', () => {
     expect(new Set(app.getLibraryIndexes())).toEqual(new Set(captureIndexes));
+  });
+
+  it('stamps each photo with the time of its own capture', () => {
+    const stampedPhotos = app
+      .getLibraryPhotos()
+      .filter(({ bytes }) => readFileText(bytes).includes('Site '));
+
+    const mistimedPhotos = stampedPhotos.filter(({ bytes }) => {
+      const { local } = createDetails(readCaptureIndex(bytes)).takenAt;
+      return !readFileText(bytes).includes(local.replaceAll('-', ':').replace('T', ' '));
+    });
+
+    expect(stampedPhotos.length).toBeGreaterThan(0.9 * CAPTURE_COUNT);
+    expect(mistimedPhotos).toHaveLength(0);
   });
 
   it('counts every capture once', () => {

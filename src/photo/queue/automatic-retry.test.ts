@@ -79,6 +79,16 @@ describe('a permission prompt that sends the app to the background', () => {
   });
 });
 
+it('does not count a render error as an interruption', async () => {
+  app.failEffect('render', 'renderFailed');
+  await app.queue.retrySaveJob(await app.processPhoto());
+  await app.waitUntilIdle();
+
+  await app.relaunch();
+
+  expect(app.getLibraryIndexes()).toEqual([0]);
+});
+
 describe('a render that termination interrupted', () => {
   let id: string;
 

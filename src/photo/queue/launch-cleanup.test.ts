@@ -43,6 +43,16 @@ describe.each(['camera', 'sources'] as const)('a file in %s without a job', (dir
   });
 });
 
+it('saves the stamped file of a job that the database never recorded', async () => {
+  app.phone.setState({ database: 'readOnly', libraryAccess: 'denied' });
+  await app.processPhoto();
+
+  app.phone.setState({ database: 'working', libraryAccess: 'granted' });
+  await app.relaunch();
+
+  expect(app.getLibraryTexts()).toEqual([expect.stringContaining('Site 0')]);
+});
+
 it('lists a camera file that cannot be moved', async () => {
   const { sourceUri } = await app.writeSourceFile('camera');
 

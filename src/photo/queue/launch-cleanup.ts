@@ -1,7 +1,6 @@
 import type { AppDirectory, FileStorage } from '@/services/file-storage';
 
 import {
-  createUndatedJobId,
   getFileName,
   getSourceUri,
   isFilePresent,
@@ -11,6 +10,7 @@ import {
 } from './job-files';
 import { JOB_TABLE_ID } from './job-rows';
 import type { QueueDependencies } from './queue-dependencies';
+import { recoverCameraFile, recoverSource } from './recover-photo';
 import { getPhotoUri } from './save-job';
 import {
   deleteSavedSources,
@@ -45,32 +45,17 @@ function getOrphanUris(
     .filter((uri) => isFilePresent(files, uri));
 }
 
-function addRecoveredJob({ repository }: QueueDependencies, id: string, sourceUri: string): void {
-  repository.setJob({
-    status: 'recovered',
-    id,
-    sequenceNumber: repository.getNextSequenceNumber(),
-    sourceUri,
-    details: null,
-    output: null,
-  });
-}
-
-function recoverSources(dependencies: QueueDependencies, fileNames: string[]): void {
+async function recoverOrphanSources(
+  dependencies: QueueDependencies,
+  fileNames: string[],
+): Promise<void> {
   const { services, store, repository } = dependencies;
-  for (const id of parseJobIds(fileNames, PHOTO_EXTENSION)) {
+  // Ids start with the capture time.
+  for (const id of parseJobIds(fileNames, PHOTO_EXTENSION).sort()) {
     const uri = getSourceUri(services.files, id);
     const hasJob = repository.getJob(id) !== null || hasTombstone(store, id);
-    if (!hasJob && isFilePresent(services.files, uri)) addRecoveredJob(dependencies, id, uri);
+    if (!hasJob && isFilePresent(services.files, uri)) await recoverSource(dependencies, id, uri);
   }
-}
-
-async function recoverCameraFile(dependencies: QueueDependencies, uri: string): Promise<void> {
-  const { files, system } = dependencies.services;
-  const id = createUndatedJobId(system.createUuid());
-  const sourceUri = getSourceUri(files, id);
-  const isMoved = await tryOperation(() => files.moveFile(uri, sourceUri));
-  addRecoveredJob(dependencies, id, isMoved ? sourceUri : uri);
 }
 
 function deleteDiscardedRows({ store, repository }: QueueDependencies): void {
@@ -94,7 +79,7 @@ export async function cleanUpAtLaunch(
   deleteDiscardedRows(dependencies);
   await deleteSavedSources(files, store);
 
-  recoverSources(dependencies, launchFileNames.sources);
+  await recoverOrphanSources(dependencies, launchFileNames.sources);
   for (const uri of findOrphans('camera')) await recoverCameraFile(dependencies, uri);
 
   for (const uri of [...findOrphans('outputs'), ...findOrphans('temporary')]) {

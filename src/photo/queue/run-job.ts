@@ -7,34 +7,25 @@ import { moveSource } from './prepare-job';
 import type { QueueDependencies } from './queue-dependencies';
 import type { JobOutput, SavingJob } from './save-job';
 
-/** Keeps `unfinishedRenderCount` incremented in the database for as long as `render` runs. */
-async function runWithCrashCounter<Result>(
-  { store, repository }: QueueDependencies,
-  job: SavingJob,
-  render: () => Promise<Result>,
-): Promise<Result> {
-  repository.setJob({ ...job, unfinishedRenderCount: job.unfinishedRenderCount + 1 });
-  try {
-    // A resumed render that is not counted could crash every launch, so it needs the write to succeed.
-    await (job.isResumed ? store.flush() : store.requestSave());
-    return await render();
-  } finally {
-    repository.setJob(job);
-  }
-}
-
+/** On success, the stored `unfinishedRenderCount` stays incremented until the output is recorded. */
 async function writeStampedOutput(
-  dependencies: QueueDependencies,
+  { services, store, repository }: QueueDependencies,
   job: SavingJob,
   details: PhotoDetails,
 ): Promise<JobOutput> {
-  const { services } = dependencies;
-  const { bytes, size } = await runWithCrashCounter(dependencies, job, () =>
-    stampPhoto(services, job.sourceUri, details),
-  );
-  const uri = getOutputUri(services.files, job.id);
-  await services.files.writeBytes(uri, bytes);
-  return { isStamped: true, uri, byteCount: bytes.length, size };
+  repository.setJob({ ...job, unfinishedRenderCount: job.unfinishedRenderCount + 1 });
+  try {
+    // An uncounted render could crash every launch, so a resumed job requires this write to succeed.
+    await (job.isResumed ? store.flush() : store.requestSave());
+    const { bytes, size } = await stampPhoto(services, job.sourceUri, details);
+    const uri = getOutputUri(services.files, job.id);
+    await services.files.writeBytes(uri, bytes);
+    return { isStamped: true, uri, byteCount: bytes.length, size };
+  } catch (error) {
+    // Restores the count, because an error is not an interruption.
+    repository.setJob(job);
+    throw error;
+  }
 }
 
 async function writeUnstampedOutput(
