@@ -10,16 +10,15 @@ const SEED = 20_260_314;
 const CAPTURE_COUNT = 1000;
 const RANDOM_RESOLUTION = 10_000;
 
-/** The first two apply to each effect, the others to each capture. */
-const PROBABILITIES = {
-  effectFailure: 0.04,
-  termination: 0.01,
+const PROBABILITY_PER_EFFECT = { effectFailure: 0.04, termination: 0.01 };
+const PROBABILITY_PER_CAPTURE = {
   relaunch: 0.03,
   outageStart: 0.06,
   outageEnd: 0.4,
   userRetry: 0.2,
   burst: 0.4,
 };
+const PROBABILITIES = { ...PROBABILITY_PER_EFFECT, ...PROBABILITY_PER_CAPTURE };
 
 const OUTAGES = [
   { libraryAccess: 'denied' },
