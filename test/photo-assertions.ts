@@ -1,15 +1,16 @@
 import { loadNodeGraphics } from '@dev/node/load-node-graphics';
-import type { AlphaType, ColorType } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Size } from '@/core/geometry';
 import { parseJpeg } from '@/photo/container/parse-jpeg';
 import { inspectPhoto } from '@/photo/inspect-photo';
 import { readExifTags } from '@/photo/metadata/photo-tags';
+import { ALPHA_PREMULTIPLIED, COLOR_RGBA_8888 } from '@/stamp/skia-enums';
 import type { StampPosition } from '@/stamp/stamp-options';
 
-import { CORNER_COLORS, FIXTURE_BACKGROUND } from './photo-fixtures';
+import { CORNER_COLORS, createSurface, FIXTURE_BACKGROUND } from './photo-fixtures';
 
-const RGBA_FORMAT = { colorType: 4 as ColorType.RGBA_8888, alphaType: 3 as AlphaType.Unpremul };
+const RGBA_FORMAT = { colorType: COLOR_RGBA_8888, alphaType: ALPHA_PREMULTIPLIED };
 /** 40% black and 40% white over the fixture's background. */
 const BACKDROP_COLORS = ['#4D4D4D', '#B3B3B3'];
 /** Per channel. JPEG quantization changes a flat area by a few levels. */
@@ -18,6 +19,8 @@ const FLAT_COLOR_TOLERANCE = 12;
 const DETAIL_COLOR_TOLERANCE = 70;
 /** A fraction of the short edge: longer than a watermark glyph, and shorter than any backdrop. */
 const MIN_BACKDROP_RUN_RATIO = 0.05;
+/** Antialiasing can leave this much alpha beside an edge that lies on a pixel boundary. */
+const MAX_FRINGE_ALPHA = 8;
 
 export interface DecodedPhoto {
   size: Size;
@@ -100,18 +103,17 @@ export function getCornerColors(photo: DecodedPhoto) {
   };
 }
 
-/** Returns the bounds of the stamp's backdrop on a stamped fixture. Throws if there is none. */
-export function getStampRect(photo: DecodedPhoto): PixelRect {
-  const { width, height } = photo.size;
-  const minRunLength = Math.min(width, height) * MIN_BACKDROP_RUN_RATIO;
-  const matchers = BACKDROP_COLORS.map((color) =>
-    createColorMatcher(photo, color, FLAT_COLOR_TOLERANCE),
-  );
+/** Returns the bounds of all horizontal runs of matching pixels. Throws if there is none. */
+function getRunBounds(
+  { width, height }: Size,
+  minRunLength: number,
+  isMatch: (x: number, y: number) => boolean,
+): PixelRect {
   const rect = { left: width, top: height, right: 0, bottom: 0 };
   for (let y = 0; y < height; y++) {
     let runStart = 0;
     for (let x = 0; x <= width; x++) {
-      if (x < width && matchers.some((isBackdrop) => isBackdrop(x, y))) continue;
+      if (x < width && isMatch(x, y)) continue;
       if (x - runStart >= minRunLength) {
         rect.left = Math.min(rect.left, runStart);
         rect.top = Math.min(rect.top, y);
@@ -123,6 +125,31 @@ export function getStampRect(photo: DecodedPhoto): PixelRect {
   }
   if (rect.right === 0) throw new Error(`No stamp found: width=${width}, height=${height}`);
   return rect;
+}
+
+/** Returns the bounds of the stamp's backdrop on a stamped fixture. Throws if there is none. */
+export function getStampRect(photo: DecodedPhoto): PixelRect {
+  const minRunLength = Math.min(photo.size.width, photo.size.height) * MIN_BACKDROP_RUN_RATIO;
+  const matchers = BACKDROP_COLORS.map((color) =>
+    createColorMatcher(photo, color, FLAT_COLOR_TOLERANCE),
+  );
+  return getRunBounds(photo.size, minRunLength, (x, y) =>
+    matchers.some((isMatch) => isMatch(x, y)),
+  );
+}
+
+/** Returns the bounds of every pixel that `draw` touches. Throws if it touches none. */
+export async function getDrawnRect(size: Size, draw: (canvas: SkCanvas) => void) {
+  const surface = await createSurface(size);
+  const canvas = surface.getCanvas();
+  draw(canvas);
+  const pixels = canvas.readPixels(0, 0, { ...size, ...RGBA_FORMAT }) ?? [];
+  surface.dispose();
+  return getRunBounds(
+    size,
+    1,
+    (x, y) => (pixels[4 * (y * size.width + x) + 3] ?? 0) > MAX_FRINGE_ALPHA,
+  );
 }
 
 export function getStampCorner(photo: DecodedPhoto): StampPosition {

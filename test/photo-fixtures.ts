@@ -1,5 +1,5 @@
 import { loadNodeGraphics } from '@dev/node/load-node-graphics';
-import type { ImageFormat, SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Size } from '@/core/geometry';
 import type { Coordinates } from '@/core/location';
@@ -21,6 +21,7 @@ import {
   type TiffField,
 } from '@/photo/metadata/tiff-encoder';
 import { createPaint } from '@/stamp/outlined-text';
+import { FORMAT_JPEG } from '@/stamp/skia-enums';
 import { STAMP_POSITIONS } from '@/stamp/stamp-options';
 
 export const FIXTURE_BACKGROUND = '#808080';
@@ -29,7 +30,6 @@ export const CORNER_COLORS = { tl: '#FF0000', tr: '#00FF00', bl: '#0000FF', br: 
 
 /** A fraction of the short edge, less than the stamp's margin. */
 const MARKER_RATIO = 0.02;
-const FORMAT_JPEG = 3 as ImageFormat.JPEG;
 const BASELINE_FRAME_MARKER = 0xc0;
 /** For each EXIF Orientation, the upright corners that are stored at tl, tr, bl and br. */
 const STORED_CORNERS = [
@@ -98,13 +98,19 @@ export function createXmpPacket(properties: Record<string, string>): string {
   </x:xmpmeta>`;
 }
 
+/** Creates a transparent surface, which the caller disposes. */
+export async function createSurface({ width, height }: Size) {
+  const { skia } = await loadNodeGraphics();
+  const surface = skia.Surface.Make(width, height);
+  if (surface === null) throw new Error(`Surface.Make failed: width=${width}, height=${height}`);
+  return surface;
+}
+
 /** Generates a gray JPEG with a marker in each corner. It uses no timer. */
 export async function createJpegFixture(options: JpegFixtureOptions = {}) {
   const { size: { width, height } = { width: 640, height: 480 }, exifOrientation = 1 } = options;
   const { skia } = await loadNodeGraphics();
-  const surface = skia.Surface.Make(width, height);
-  if (surface === null) throw new Error(`Surface.Make failed: width=${width}, height=${height}`);
-
+  const surface = await createSurface({ width, height });
   const canvas = surface.getCanvas();
   canvas.clear(skia.Color(FIXTURE_BACKGROUND));
   const markerPx = Math.floor(Math.min(width, height) * MARKER_RATIO);

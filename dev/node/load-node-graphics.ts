@@ -18,7 +18,7 @@ let graphicsPromise: Promise<StampGraphics> | null = null;
 
 async function createNodeGraphics(): Promise<StampGraphics> {
   // Skia's Jest environment has already loaded CanvasKit.
-  const globals: { CanvasKit?: CanvasKit } = globalThis;
+  const globals = globalThis as { CanvasKit?: CanvasKit };
   globals.CanvasKit ??= await initializeCanvasKit();
   // The package declares its types once per build format, and TypeScript treats them as distinct.
   const skia = JsiSkApi(globals.CanvasKit) as unknown as SkiaApi;

@@ -1,29 +1,20 @@
-import type {
-  AlphaType,
-  BlendMode,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  SkCanvas,
-  SkData,
-  SkImage,
-  SkSurface,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkData, SkImage, SkSurface } from '@shopify/react-native-skia';
 
 import type { Size } from '@/core/geometry';
 import type { RenderRequest } from '@/services/photo-renderer';
+import {
+  ALPHA_PREMULTIPLIED,
+  BLEND_DESTINATION_OVER,
+  COLOR_RGBA_8888,
+  FILTER_LINEAR,
+  FORMAT_JPEG,
+  MIPMAP_LINEAR,
+} from '@/stamp/skia-enums';
 import type { SkiaApi } from '@/stamp/stamp-graphics';
 
 // This module runs on a worklet runtime, where a call to any function that is not a worklet
-// crashes. So it imports only types. Worklets are not hoisted: each precedes its callers.
+// crashes. So it imports no function. Worklets are not hoisted: each precedes its callers.
 
-const FILTER_LINEAR = 1 as FilterMode.Linear;
-const MIPMAP_LINEAR = 2 as MipmapMode.Linear;
-const BLEND_DESTINATION_OVER = 4 as BlendMode.DstOver;
-const FORMAT_JPEG = 3 as ImageFormat.JPEG;
-const COLOR_RGBA_8888 = 4 as ColorType.RGBA_8888;
-const ALPHA_PREMULTIPLIED = 2 as AlphaType.Premul;
 const TRANSPARENT_PIXEL_PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVQI12NgAAIAAAUAAeImBZsAAAAASUVORK5CYII=';
 

@@ -22,7 +22,8 @@ function format12Hour(fields: DateTimeFields, language: Language): string {
       // Japanese counts the hours of each half day from 0 to 11.
       return `${year}年${month}月${day}日 ${isMorning ? '午前' : '午後'}${hour % 12}:${minutesAndSeconds}`;
     case 'zh-Hans':
-      return `${year}年${month}月${day}日 ${isMorning ? '上午' : '下午'}${time}`;
+      // Many readers take 上午12 for noon, so the day starts at 上午0.
+      return `${year}年${month}月${day}日 ${isMorning ? `上午${hour}:${minutesAndSeconds}` : `下午${time}`}`;
     case 'ko':
       return `${year}년 ${month}월 ${day}일 ${isMorning ? '오전' : '오후'} ${time}`;
   }

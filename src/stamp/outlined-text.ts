@@ -1,16 +1,20 @@
 import type {
-  PaintStyle,
   SkCanvas,
   SkPaint,
   SkParagraph,
   SkParagraphBuilder,
   SkTextStyle,
-  StrokeJoin,
 } from '@shopify/react-native-skia';
 
 import type { Size } from '@/core/geometry';
 import type { Language } from '@/core/language';
 
+import {
+  FONT_WEIGHT_BOLD,
+  FONT_WEIGHT_MEDIUM,
+  PAINT_STYLE_STROKE,
+  STROKE_JOIN_ROUND,
+} from './skia-enums';
 import { FONT_FAMILIES } from './stamp-fonts';
 import type { SkiaApi, StampGraphics } from './stamp-graphics';
 
@@ -20,11 +24,6 @@ export const EM = 100;
 const LINE_HEIGHT_RATIO = 1.32;
 /** The stroke is centered on the glyph's edge, so half of it shows. */
 const OUTLINE_STROKE_WIDTH = 0.11 * EM;
-const MEDIUM_FONT_WEIGHT = 500;
-const BOLD_FONT_WEIGHT = 700;
-// Importing Skia's enums as values would load React Native, which Node cannot run.
-const PAINT_STYLE_STROKE = 1 as PaintStyle.Stroke;
-const STROKE_JOIN_ROUND = 1 as StrokeJoin.Round;
 
 export interface TextBlock {
   lines: { text: string; isBold: boolean }[];
@@ -62,9 +61,13 @@ function getTextStyle(language: Language, isBold: boolean): SkTextStyle {
   return {
     fontFamilies: FONT_FAMILIES[language],
     fontSize: EM,
-    fontStyle: { weight: isBold ? BOLD_FONT_WEIGHT : MEDIUM_FONT_WEIGHT },
-    // Tabular digits keep the width constant while the clock ticks.
-    fontFeatures: [{ name: 'tnum', value: 1 }],
+    fontStyle: { weight: isBold ? FONT_WEIGHT_BOLD : FONT_WEIGHT_MEDIUM },
+    fontFeatures: [
+      // Tabular digits keep the width constant while the clock ticks.
+      { name: 'tnum', value: 1 },
+      // Inter's contextual alternates would print `4x4` as `4×4`, and `->` as an arrow.
+      { name: 'calt', value: 0 },
+    ],
     heightMultiplier: LINE_HEIGHT_RATIO,
     halfLeading: true,
     locale: language,

@@ -5,7 +5,7 @@ const COLOR_SPACE_OFFSET = 16;
 const SIGNATURE_OFFSET = 36;
 
 /** Far above any real RGB profile, and within what a JPEG can hold. */
-export const MAX_PROFILE_BYTE_COUNT = 4_000_000;
+const MAX_PROFILE_BYTE_COUNT = 4_000_000;
 
 /** Returns the ICC profile without any padding, or null unless it is a complete RGB profile. */
 export function readRgbProfile(bytes: Uint8Array): Uint8Array | null {

@@ -27,7 +27,10 @@ const CHROMA_CENTERED = 1;
 const COMPONENTS_Y_CB_CR = [1, 2, 3, 0];
 const COLOR_SPACE_SRGB = 1;
 const COLOR_SPACE_UNCALIBRATED = 0xffff;
-const UNITS_PER_ARCSECOND = 10_000;
+/** Angles are stored to 7 decimals of a degree, about 1 cm. Each step is a whole number of units. */
+const STEPS_PER_DEGREE = 10_000_000;
+const UNITS_PER_ARCSECOND = 100_000;
+const UNITS_PER_STEP = (3600 * UNITS_PER_ARCSECOND) / STEPS_PER_DEGREE;
 const CM_PER_M = 100;
 
 export interface ExifContent {
@@ -45,7 +48,7 @@ function formatExifDateTime(localDateTime: string): string {
 /** Rounds before splitting into degrees, minutes and seconds, so the seconds never reach 60. */
 function encodeAngle(degrees: number): TiffValue {
   const unitsPerMinute = 60 * UNITS_PER_ARCSECOND;
-  const unitCount = Math.round(Math.abs(degrees) * 60 * unitsPerMinute);
+  const unitCount = Math.round(Math.abs(degrees) * STEPS_PER_DEGREE) * UNITS_PER_STEP;
   const minuteCount = Math.floor(unitCount / unitsPerMinute);
   return encodeRationals(
     [Math.floor(minuteCount / 60), 1],

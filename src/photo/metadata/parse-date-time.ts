@@ -19,7 +19,7 @@ const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)[T _-]?(\d\d)(\d\d)(\d\d)/;
 /** C's asctime: `Thu Jan 8 16:42:07 2026` */
 const ASCTIME_PATTERN = /^[a-z]{3} ([a-z]{3}) (\d\d?) ([\d:]+) (\d{4})$/i;
 /** Year, month, day and the rest. With the year last, the day and month would be ambiguous. */
-const DATE_PATTERN = /^(\d{4})[:./-] ?(\d\d?)[:./-] ?(\d\d?)[T :_.,-]+(.*)$/;
+const DATE_PATTERN = /^(\d{4})[:./-] ?(\d\d?)[:./-] ?(\d\d?)[T :_.,]+(.*)$/;
 /** Hour, minute, second, fraction and the rest. */
 const TIME_PATTERN = /^(\d\d?)[:.] ?(\d\d?)(?:[:.] ?(\d\d?)(?:[.,:](\d+))?)? *(\D.*)?$/;
 

@@ -1,0 +1,141 @@
+import {
+  decodePhoto,
+  getCornerColors,
+  hasColorAt,
+  readPhotoMetadata,
+} from '@test/photo-assertions';
+import { CORNER_COLORS, createJpegFixture, FIXTURE_BACKGROUND } from '@test/photo-fixtures';
+import { createDetailsFixture, createPipelineFixture, stampFixture } from '@test/stamp-fixtures';
+import sharp from 'sharp';
+
+import { concatBytes } from './container/bytes';
+import { stampPhoto } from './stamp-photo';
+
+describe('formats that Skia decodes', () => {
+  it.each(['jpeg', 'png', 'webp'] as const)('rotates a %s exactly once', async (format) => {
+    const stored = sharp(await createJpegFixture({ exifOrientation: 6 }));
+    const source = await stored.keepExif().toFormat(format).toBuffer();
+
+    expect(getCornerColors(await decodePhoto(await stampFixture(source)))).toEqual(CORNER_COLORS);
+  });
+
+  it.each([
+    ['progressive', (jpeg: Uint8Array) => sharp(jpeg).jpeg({ progressive: true })],
+    ['gray', (jpeg: Uint8Array) => sharp(jpeg).toColourspace('b-w').jpeg()],
+    ['CMYK', (jpeg: Uint8Array) => sharp(jpeg).withIccProfile('cmyk').jpeg()],
+    ['16-bit PNG', (jpeg: Uint8Array) => sharp(jpeg).toColourspace('rgb16').png()],
+    ['interlaced PNG', (jpeg: Uint8Array) => sharp(jpeg).png({ progressive: true })],
+    ['lossless WebP', (jpeg: Uint8Array) => sharp(jpeg).webp({ lossless: true })],
+  ])('keeps the gray level of a %s image', async (_, convertFixture) => {
+    const source = await convertFixture(await createJpegFixture()).toBuffer();
+
+    const photo = await decodePhoto(await stampFixture(source));
+
+    expect(hasColorAt(photo, 320, 100, FIXTURE_BACKGROUND)).toBe(true);
+  });
+
+  it('ignores the video that follows a motion photo', async () => {
+    const source = concatBytes([await createJpegFixture(), new Uint8Array(50_000).fill(0xd9)]);
+
+    expect(getCornerColors(await decodePhoto(await stampFixture(source)))).toEqual(CORNER_COLORS);
+  });
+
+  it.each([
+    ['png', {}],
+    ['png', { palette: true }],
+    ['webp', {}],
+    ['webp', { lossless: true }],
+  ] as const)('puts the transparency of a %s %j on white', async (format, options) => {
+    const source = await sharp(await createJpegFixture({ size: { width: 64, height: 64 } }))
+      .extend({ top: 32, background: 'transparent' })
+      .toFormat(format, options)
+      .toBuffer();
+
+    expect(hasColorAt(await decodePhoto(await stampFixture(source)), 0, 0, '#FFFFFF')).toBe(true);
+  });
+});
+
+describe.each(['jpeg', 'webp'] as const)('a Display P3 %s', (format) => {
+  let source: Buffer;
+  let jpeg: Uint8Array;
+
+  beforeAll(async () => {
+    source = await sharp({ create: { width: 64, height: 64, channels: 3, background: '#E52820' } })
+      .withIccProfile('p3')
+      .toFormat(format)
+      .toBuffer();
+    jpeg = await stampFixture(source);
+  });
+
+  it('keeps its profile', async () => {
+    expect((await sharp(jpeg).metadata()).icc).toEqual((await sharp(source).metadata()).icc);
+  });
+
+  it('shows the same color in a color-managed viewer', async () => {
+    const srgbJpeg = await sharp(jpeg).jpeg().toBuffer();
+
+    expect(hasColorAt(await decodePhoto(srgbJpeg), 0, 0, '#E52820')).toBe(true);
+  });
+});
+
+describe('formats that only the OS decodes', () => {
+  /** AVIF shares its container with HEIC, which sharp cannot encode. */
+  async function createRotatedHeif() {
+    const stored = sharp(await createJpegFixture({ size: { width: 64, height: 48 } }));
+    return stored
+      .withExif({ IFD0: { Model: 'iPhone 15' } })
+      .withMetadata({ orientation: 6 })
+      .avif({ effort: 0 })
+      .toBuffer();
+  }
+
+  /** Stamps `heif` on a phone whose decoder turns it into `convertedJpeg`. */
+  async function stampHeif(heif: Uint8Array, convertedJpeg: Uint8Array) {
+    const { services, sourceUri } = await createPipelineFixture(heif);
+    services.imageConverter.convertToJpeg = async () => {
+      const uri = services.files.getUri('temporary', 'converted.jpg');
+      await services.files.writeBytes(uri, convertedJpeg);
+      return { uri, size: await sharp(convertedJpeg).metadata() };
+    };
+    const { bytes } = await stampPhoto(services, sourceUri, createDetailsFixture());
+    return { bytes, files: services.files };
+  }
+
+  const createUprightJpeg = () => createJpegFixture({ size: { width: 480, height: 640 } });
+
+  it('does not rotate the converted image again', async () => {
+    const { bytes } = await stampHeif(await createRotatedHeif(), await createUprightJpeg());
+
+    expect(getCornerColors(await decodePhoto(bytes))).toEqual(CORNER_COLORS);
+  });
+
+  it.each([
+    ['applied', createUprightJpeg],
+    ['ignored', () => createJpegFixture({ exifOrientation: 6 })],
+  ])('is upright when the OS %s a rotation that only EXIF states', async (_, createConverted) => {
+    const heif = await createRotatedHeif();
+    heif.write('free', heif.indexOf('irot'));
+
+    const { bytes } = await stampHeif(heif, await createConverted());
+
+    expect(getCornerColors(await decodePhoto(bytes))).toEqual(CORNER_COLORS);
+  });
+
+  it('takes the camera tags from the original', async () => {
+    const { bytes } = await stampHeif(await createRotatedHeif(), await createUprightJpeg());
+
+    expect((await readPhotoMetadata(bytes)).camera.model).toBe('iPhone 15');
+  });
+
+  it('removes the converted file', async () => {
+    const { files } = await stampHeif(await createRotatedHeif(), await createUprightJpeg());
+
+    expect(files.listFileNames('temporary')).toEqual([]);
+  });
+
+  it('is unsupported where the OS has no decoder', async () => {
+    await expect(stampFixture(await createRotatedHeif())).rejects.toMatchObject({
+      code: 'photoUnsupported',
+    });
+  });
+});
