@@ -8,7 +8,7 @@ import { CORNER_COLORS, createJpegFixture, FIXTURE_BACKGROUND } from '@test/phot
 import { createDetailsFixture, createPipelineFixture, stampFixture } from '@test/stamp-fixtures';
 import sharp from 'sharp';
 
-import { concatBytes } from './container/bytes';
+import { concatBytes, encodeUtf8 } from './container/bytes';
 import { stampPhoto } from './stamp-photo';
 
 describe('formats that Skia decodes', () => {
@@ -34,6 +34,13 @@ describe('formats that Skia decodes', () => {
     expect(hasColorAt(photo, 320, 100, FIXTURE_BACKGROUND)).toBe(true);
   });
 
+  it('accepts a Samsung panorama whose trailer replaces the end-of-image marker', async () => {
+    const jpeg = await createJpegFixture();
+    const source = concatBytes([jpeg.subarray(0, -2), encodeUtf8('Panorama_Shot_Info SEFH SEFT')]);
+
+    expect(getCornerColors(await decodePhoto(await stampFixture(source)))).toEqual(CORNER_COLORS);
+  });
+
   it('ignores the video that follows a motion photo', async () => {
     const source = concatBytes([await createJpegFixture(), new Uint8Array(50_000).fill(0xd9)]);
 
@@ -55,7 +62,7 @@ describe('formats that Skia decodes', () => {
   });
 });
 
-describe.each(['jpeg', 'webp'] as const)('a Display P3 %s', (format) => {
+describe.each(['jpeg', 'png', 'webp'] as const)('a Display P3 %s', (format) => {
   let source: Buffer;
   let jpeg: Uint8Array;
 

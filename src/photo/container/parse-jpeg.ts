@@ -1,7 +1,7 @@
 import { AppError } from '@/core/app-error';
 import type { Size } from '@/core/geometry';
 
-import { createView } from './bytes';
+import { createView, hasAscii } from './bytes';
 import { readRgbProfile } from './icc-profile';
 import type { SkiaContainer } from './image-container';
 import { joinProfileSegments } from './jpeg-profile';
@@ -22,6 +22,7 @@ const UNSUPPORTED_FRAME_MARKERS = [0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xc
 const FRAME_MARKERS = [...SUPPORTED_FRAME_MARKERS, ...UNSUPPORTED_FRAME_MARKERS];
 const SUPPORTED_BIT_DEPTH = 8;
 const CMYK_COMPONENT_COUNT = 4;
+const SAMSUNG_TRAILER_END = 'SEFT';
 const EMPTY_SCAN = Uint8Array.of(MARKER_PREFIX, MARKERS.startOfScan, 0, 2);
 
 function readFrameHeader(segments: JpegSegment[]): { size: Size; isCmyk: boolean } {
@@ -55,6 +56,11 @@ function hasEndOfImage(scanBytes: Uint8Array): boolean {
   return index > 0;
 }
 
+/** Samsung's panoramas can lack the end-of-image marker. Their trailer shows that nothing is cut. */
+function hasSamsungTrailer(bytes: Uint8Array): boolean {
+  return hasAscii(bytes, bytes.length - SAMSUNG_TRAILER_END.length, SAMSUNG_TRAILER_END);
+}
+
 /** Excludes extended XMP, which holds megabytes of depth maps or audio. */
 function isMetadataSegment(segment: JpegSegment): boolean {
   return hasSegmentType(segment, SEGMENT_TYPES.exif) || hasSegmentType(segment, SEGMENT_TYPES.xmp);
@@ -63,7 +69,7 @@ function isMetadataSegment(segment: JpegSegment): boolean {
 export function parseJpeg(bytes: Uint8Array): SkiaContainer {
   const { segments, scanBytes } = splitJpeg(bytes);
   const { size, isCmyk } = readFrameHeader(segments);
-  if (!hasEndOfImage(scanBytes)) {
+  if (!hasEndOfImage(scanBytes) && !hasSamsungTrailer(bytes)) {
     throw new AppError('photoDamaged', `JPEG is truncated: byteCount=${bytes.length}`);
   }
 
