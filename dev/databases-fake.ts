@@ -3,6 +3,7 @@ import type { Database, SqlJsStatic } from 'sql.js';
 import type { DatabaseName, Databases, SqlValue } from '@/services/database';
 
 import type { FakePhone } from './fake-phone';
+import type { FakeDisk } from './file-storage-fake';
 import { runAsync } from './run-async';
 
 function selectRows(
@@ -20,11 +21,28 @@ function selectRows(
   }
 }
 
-/** Real SQLite (sql.js) in memory. */
-export function createDatabasesFake(phone: FakePhone, sqlJs: SqlJsStatic): Databases {
+const selectRowsReadOnly: typeof selectRows = (database, sql, parameters) => {
+  database.run('PRAGMA query_only = ON');
+  try {
+    return selectRows(database, sql, parameters);
+  } finally {
+    database.run('PRAGMA query_only = OFF');
+  }
+};
+
+function getDatabaseUri(name: DatabaseName): string {
+  return `file:///app/databases/${name}.db`;
+}
+
+/** Real SQLite (sql.js) in memory. If `disk` is given, it is written at the end of each transaction. */
+export function createDatabasesFake(
+  phone: FakePhone,
+  sqlJs: SqlJsStatic,
+  disk?: FakeDisk,
+): Databases {
   const databases: Record<DatabaseName, Database> = {
-    app: new sqlJs.Database(),
-    'geocode-cache': new sqlJs.Database(),
+    app: new sqlJs.Database(disk?.get(getDatabaseUri('app'))),
+    'geocode-cache': new sqlJs.Database(disk?.get(getDatabaseUri('geocode-cache'))),
   };
 
   return {
@@ -33,8 +51,11 @@ export function createDatabasesFake(phone: FakePhone, sqlJs: SqlJsStatic): Datab
         const { database, storage } = phone.getState();
         if (database === 'unreadable') throw new Error(`disk I/O error: name=${name}`);
         const isReadOnly = database === 'readOnly' || storage === 'full';
-        databases[name].run(`PRAGMA query_only = ${isReadOnly ? 'ON' : 'OFF'}`);
-        return selectRows(databases[name], sql, parameters);
+        const execute = isReadOnly ? selectRowsReadOnly : selectRows;
+        const rows = execute(databases[name], sql, parameters);
+        if (sql === 'END')
+          disk?.set(getDatabaseUri(name), new Uint8Array(databases[name].export()));
+        return rows;
       }),
   };
 }

@@ -28,6 +28,8 @@ export const fakePhoneSchema = z.object({
   store: z
     .enum(['notOwned', 'owned', 'cancelled', 'pending', 'declined', 'unreachable', 'timeout'])
     .default('notOwned'),
+  /** In the browser, whether the photo picker asks for files or returns the saved photos. */
+  picker: z.enum(['computer', 'savedPhotos']).default('computer'),
   /** A BCP 47 tag. */
   language: z.string().default('en-US'),
   timeZone: z.string().default('America/Los_Angeles'),

@@ -15,12 +15,15 @@ export interface FileStorageFake extends FileStorage {
   getBytes: (uri: string) => Uint8Array<ArrayBuffer>;
 }
 
-/** Keeps the files in memory. */
-export function createFileStorageFake(phone: FakePhone): FileStorageFake {
-  const bytesByUri = new Map<string, Uint8Array<ArrayBuffer>>();
+/** File contents by URI. */
+export type FakeDisk = Map<string, Uint8Array<ArrayBuffer>>;
 
+export function createFileStorageFake(
+  phone: FakePhone,
+  disk: FakeDisk = new Map(),
+): FileStorageFake {
   function getBytes(uri: string): Uint8Array<ArrayBuffer> {
-    const bytes = bytesByUri.get(uri);
+    const bytes = disk.get(uri);
     if (bytes === undefined) throw new AppError('fileMissing', `File does not exist: uri=${uri}`);
     return bytes;
   }
@@ -29,12 +32,12 @@ export function createFileStorageFake(phone: FakePhone): FileStorageFake {
     if (phone.getState().storage === 'full') {
       throw new AppError('storageFull', `Write failed: uri=${uri}, byteCount=${bytes.length}`);
     }
-    bytesByUri.set(uri, new Uint8Array(bytes));
+    disk.set(uri, new Uint8Array(bytes));
   }
 
   function listFileNames(directory: AppDirectory): string[] {
     const directoryUri = getUri(directory, '');
-    return [...bytesByUri.keys()]
+    return [...disk.keys()]
       .filter((uri) => uri.startsWith(directoryUri))
       .map((uri) => uri.slice(directoryUri.length));
   }
@@ -43,7 +46,7 @@ export function createFileStorageFake(phone: FakePhone): FileStorageFake {
     getUri,
     getImageSource: (uri) => ({ uri }),
     listFileNames,
-    getByteCount: (uri) => bytesByUri.get(uri)?.length ?? null,
+    getByteCount: (uri) => disk.get(uri)?.length ?? null,
     readBytes: (uri) => runAsync(() => new Uint8Array(getBytes(uri))),
     readBase64: (uri) => runAsync(() => fromByteArray(getBytes(uri))),
     writeBytes: (uri, bytes) => runAsync(() => setBytes(uri, bytes)),
@@ -53,11 +56,11 @@ export function createFileStorageFake(phone: FakePhone): FileStorageFake {
     moveFile: (sourceUri, destinationUri) =>
       runAsync(() => {
         const bytes = getBytes(sourceUri);
-        bytesByUri.delete(sourceUri);
-        bytesByUri.set(destinationUri, bytes);
+        disk.delete(sourceUri);
+        disk.set(destinationUri, bytes);
       }),
     deleteFile: (uri) => {
-      bytesByUri.delete(uri);
+      disk.delete(uri);
     },
     getBytes,
   };

@@ -16,7 +16,7 @@ export function createStreetGeocoderFake(phone: FakePhone): Geocoder {
         if (network === 'offline') throw new Error(`reverse failed: network=${network}`);
         const address = Object.values(SAMPLE_LOCATIONS).find(
           ({ coordinates }) => getDistanceM(coordinates, { lat, lon }) <= MAX_DISTANCE_M,
-        )?.streetAddress;
+        )?.address;
         return address ? { status: 'OK', address } : { status: 'ZERO_RESULTS', address: null };
       }),
   };

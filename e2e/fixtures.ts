@@ -1,0 +1,42 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import type { FakePhoneState } from '@dev/fake-phone';
+
+/** The first page load waits for Metro to bundle the app. */
+const BUNDLING_TIMEOUT_MS = 400_000;
+
+/** Fails a test if its page throws, or logs an error or a warning. */
+export const test = base.extend({
+  page: async ({ page }, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+    });
+    // Without Metro's sockets, an edit during the run does not reload the page.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+/** Opens the browser preview and waits for the app's first screen. */
+export async function openApp(page: Page, url = '/') {
+  const launchFailure = new Promise((_resolve, reject) => {
+    page.on('pageerror', reject);
+    page.on('response', (response) => {
+      if (response.status() === 500) reject(new Error(`Bundling failed: url=${response.url()}`));
+    });
+  });
+  const firstButton = page.getByRole('main').getByRole('button').first();
+  const launch = page.goto(url).then(() => firstButton.waitFor({ timeout: BUNDLING_TIMEOUT_MS }));
+  await Promise.race([launch, launchFailure]);
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('main').getByRole('button', { name }).click();
+}
+
+export async function updatePhone(page: Page, changes: Partial<FakePhoneState>) {
+  await page.evaluate((state) => globalThis.preview.phone.setState(state), changes);
+}

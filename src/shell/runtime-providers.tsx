@@ -1,0 +1,31 @@
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { createLocationService } from '@/location/location-service';
+import { LocationContext } from '@/location/use-location';
+import { createSaveQueue } from '@/photo/queue/save-queue';
+import { SaveQueueContext } from '@/photo/queue/use-save-queue';
+import { useServices } from '@/services/services';
+import { useAppStore } from '@/store/app-store';
+
+import { StampGraphicsProvider } from './stamp-graphics-provider';
+
+/** Creates and starts the objects that live as long as the app and outlast any screen. */
+export function RuntimeProviders({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const store = useAppStore();
+  const [saveQueue] = useState(() => createSaveQueue({ services, store }));
+  const [locationService] = useState(() =>
+    createLocationService({ services, store, isSaveInProgress: saveQueue.isSaveInProgress }),
+  );
+
+  useEffect(() => saveQueue.start(), [saveQueue]);
+  useEffect(() => () => locationService.close(), [locationService]);
+
+  return (
+    <SaveQueueContext value={saveQueue}>
+      <LocationContext value={locationService}>
+        <StampGraphicsProvider>{children}</StampGraphicsProvider>
+      </LocationContext>
+    </SaveQueueContext>
+  );
+}
