@@ -42,6 +42,11 @@ export function usePresets(): SitePreset[] {
   return useMemo(() => parsePresets(table), [table]);
 }
 
+/** Returns the texts that a search for a site covers. */
+export function getPresetSearchTexts(preset: SitePreset): (string | null)[] {
+  return [preset.name, preset.addressOverride, preset.note];
+}
+
 /** Appends the preset and makes it the active one. */
 export function addPreset(
   store: AppStore,

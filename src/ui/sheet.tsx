@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { DiscardDialog } from './discard-dialog';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { Overlay } from './overlay';
@@ -25,12 +26,13 @@ interface SheetProps {
   title: string;
   /** Called for the close button, a swipe, the scrim and Android Back. The parent unmounts the sheet. */
   onClose: () => void;
+  /** Makes the sheet ask before it calls `onClose`. */
+  hasUnsavedEdits?: boolean;
   /** Usually `ScrollContent` or a list, followed by `Footer`. */
   children: ReactNode;
 }
 
-/** A bottom sheet that is as tall as its content and stays above the keyboard. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -46,41 +48,67 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       if (translationY > CLOSING_DRAG_DISTANCE || velocityY > CLOSING_DRAG_VELOCITY) {
         scheduleOnRN(onClose);
       }
-      // The parent may keep the sheet open, for example to ask about unsaved text.
+      // The sheet stays open while it asks about unsaved edits.
       dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
     });
 
   return (
-    <Overlay onClose={onClose}>
-      <KeyboardSafeView style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}>
+    <KeyboardSafeView style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}>
+      <Animated.View
+        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+        exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+        style={styles.slider}
+      >
         <Animated.View
-          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-          exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-          style={styles.slider}
+          style={[
+            styles.sheet,
+            { backgroundColor: palette.sheet, paddingBottom: insets.bottom },
+            dragStyle,
+          ]}
         >
-          <Animated.View
-            style={[
-              styles.sheet,
-              { backgroundColor: palette.sheet, paddingBottom: insets.bottom },
-              dragStyle,
-            ]}
-          >
-            <GestureDetector gesture={swipe}>
-              <View collapsable={false}>
-                <View style={[styles.handle, { backgroundColor: palette.switchTrack }]} />
-                <View style={styles.header}>
-                  <Text variant="sheetTitle" role="heading" numberOfLines={2} style={styles.title}>
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-                </View>
+          <GestureDetector gesture={swipe}>
+            <View collapsable={false}>
+              <View style={[styles.handle, { backgroundColor: palette.switchTrack }]} />
+              <View style={styles.header}>
+                <Text variant="sheetTitle" role="heading" numberOfLines={2} style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </View>
-            </GestureDetector>
-            {children}
-          </Animated.View>
+            </View>
+          </GestureDetector>
+          {children}
         </Animated.View>
-      </KeyboardSafeView>
-    </Overlay>
+      </Animated.View>
+    </KeyboardSafeView>
+  );
+}
+
+/** A bottom sheet that is as tall as its content and stays above the keyboard. */
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedEdits = false,
+  children,
+}: SheetProps): ReactNode {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedEdits) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <>
+      <Overlay onClose={requestClose}>
+        <SheetPanel title={title} onClose={requestClose}>
+          {children}
+        </SheetPanel>
+      </Overlay>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
   );
 }
 

@@ -1,10 +1,17 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
 
 import { countCodePoints, normalizeLine } from '@/core/user-text';
 
-import { MAX_FONT_SCALE, Text } from './text';
-import { FONT_FAMILY, RADIUS, SPACING, TYPOGRAPHY, usePalette, type ColorName } from './theme';
+import { Text } from './text';
+import { TextInput } from './text-input';
+import { RADIUS, SPACING, usePalette, type ColorName } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldHandle {
@@ -12,7 +19,7 @@ export interface TextFieldHandle {
 }
 
 // The native maxLength is excluded because it truncates Japanese, Chinese and Korean composition.
-interface TextFieldProps extends Omit<
+export interface TextFieldProps extends Omit<
   TextInputProps,
   'maxLength' | 'style' | 'onFocus' | 'onBlur'
 > {
@@ -42,7 +49,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<NativeTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const stateColor = getStateColor(errorText !== undefined, isFocused);
   const footnote = errorText ?? helperText;
@@ -82,10 +89,7 @@ export function TextField({
             value={value}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            placeholderTextColor={palette.muted}
-            cursorColor={palette.accentText}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.input, { color: palette.text }]}
+            style={styles.input}
             {...inputProps}
           />
         </View>
@@ -116,14 +120,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: SPACING.lg - BORDER_WIDTH, paddingVertical: SPACING.sm },
   labelRow: { flexDirection: 'row', gap: SPACING.sm },
   label: { flex: 1 },
-  input: {
-    minHeight: 26,
-    padding: 0,
-    fontFamily: FONT_FAMILY,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    // The border of the enclosing box shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { minHeight: 26 },
   footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });
