@@ -5,6 +5,7 @@ import { captureMessages } from './messages/capture';
 import { commonMessages } from './messages/common';
 import { customLineMessages } from './messages/custom-line';
 import { errorsMessages } from './messages/errors';
+import { fieldsMessages } from './messages/fields';
 import { firstLaunchMessages } from './messages/first-launch';
 import { helpMessages } from './messages/help';
 import { licensesMessages } from './messages/licenses';
@@ -25,6 +26,7 @@ const MESSAGE_GROUPS = {
   common: commonMessages,
   customLine: customLineMessages,
   errors: errorsMessages,
+  fields: fieldsMessages,
   firstLaunch: firstLaunchMessages,
   help: helpMessages,
   licenses: licensesMessages,
