@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   // A constant height keeps the search field in position while the number of matches changes.
   searchableContainer: { height: VISIBLE_ROW_COUNT * ROW_HEIGHT },
   list: { borderRadius: RADIUS.card },
+  noMatches: { padding: SPACING.xl },
   firstRow: {
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.card,

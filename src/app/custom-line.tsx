@@ -1,0 +1,1 @@
+export { CustomLineScreen as default } from '@/features/custom-line/custom-line-screen';
