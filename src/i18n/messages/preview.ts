@@ -1,3 +1,92 @@
 import { defineMessages } from '../define-messages';
 
-export const previewMessages = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, ko: {} });
+export const previewMessages = defineMessages({
+  en: {
+    status: {
+      saving: 'Saving…',
+      saved: 'Saved to Photos',
+      savedWithoutStamp: 'Saved without a stamp',
+      unsaved: 'Not saved yet',
+    },
+    degraded: {
+      noFix: 'No GPS fix. Stamped without your location.',
+      denied: 'Location is off. Stamped without it.',
+      geocodeFailed: 'No address found. Stamped without one.',
+    },
+    stampedPhoto: 'Photo stamped with {{stampText}}',
+    unstampedPhoto: 'Photo without a stamp',
+    stamping: 'Adding the stamp…',
+    noStamp: 'No stamp',
+    gpsAccuracy: 'GPS ±{{accuracyM}} m',
+    noGps: 'No GPS',
+    keptInApp: 'This photo is being kept in the app. {{advice}}',
+    unavailableTitle: 'This preview is no longer available',
+    unavailableBody: 'Your saved photos are in your phone’s photo library.',
+  },
+  ja: {
+    status: {
+      saving: '保存中…',
+      saved: '写真に保存しました',
+      savedWithoutStamp: 'スタンプなしで保存しました',
+      unsaved: 'まだ保存されていません',
+    },
+    degraded: {
+      noFix: '測位できず、現在地なしでスタンプしました',
+      denied: '位置情報がオフのため、現在地は入りません',
+      geocodeFailed: '住所が不明のため、住所は入りません',
+    },
+    stampedPhoto: 'スタンプ入りの写真：{{stampText}}',
+    unstampedPhoto: 'スタンプなしの写真',
+    stamping: 'スタンプを入れています…',
+    noStamp: 'スタンプなし',
+    gpsAccuracy: 'GPS ±{{accuracyM}} m',
+    noGps: 'GPSなし',
+    keptInApp: 'この写真はアプリ内に保管されています。{{advice}}',
+    unavailableTitle: 'プレビューを表示できません',
+    unavailableBody: '保存した写真は、端末の写真ライブラリにあります。',
+  },
+  'zh-Hans': {
+    status: {
+      saving: '正在保存…',
+      saved: '已保存到相册',
+      savedWithoutStamp: '已保存（无时间戳）',
+      unsaved: '尚未保存',
+    },
+    degraded: {
+      noFix: '未能定位，时间戳不含当前位置',
+      denied: '定位已关闭，时间戳不含当前位置',
+      geocodeFailed: '未找到地址，时间戳不含地址',
+    },
+    stampedPhoto: '带时间戳的照片：{{stampText}}',
+    unstampedPhoto: '没有时间戳的照片',
+    stamping: '正在添加时间戳…',
+    noStamp: '无时间戳',
+    gpsAccuracy: 'GPS ±{{accuracyM}} m',
+    noGps: '无 GPS',
+    keptInApp: '照片已暂存在应用中。{{advice}}',
+    unavailableTitle: '此预览已失效',
+    unavailableBody: '已保存的照片都在手机相册里。',
+  },
+  ko: {
+    status: {
+      saving: '저장 중…',
+      saved: '앨범에 저장됨',
+      savedWithoutStamp: '스탬프 없이 저장됨',
+      unsaved: '아직 저장되지 않음',
+    },
+    degraded: {
+      noFix: 'GPS가 잡히지 않아 현재 위치 없이 찍었습니다.',
+      denied: '위치가 꺼져 있어 현재 위치 없이 찍었습니다.',
+      geocodeFailed: '주소를 찾지 못해 주소 없이 찍었습니다.',
+    },
+    stampedPhoto: '스탬프가 있는 사진: {{stampText}}',
+    unstampedPhoto: '스탬프가 없는 사진',
+    stamping: '스탬프를 넣는 중…',
+    noStamp: '스탬프 없음',
+    gpsAccuracy: 'GPS ±{{accuracyM}} m',
+    noGps: 'GPS 없음',
+    keptInApp: '이 사진은 앱에 보관되어 있습니다. {{advice}}',
+    unavailableTitle: '미리보기를 열 수 없습니다',
+    unavailableBody: '저장한 사진은 휴대폰 앨범에 있습니다.',
+  },
+});

@@ -1,0 +1,50 @@
+import { useNavigation, useRouter } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
+
+import { useCapabilities } from '@/entitlement/use-tier';
+import { useServices } from '@/services/services';
+import { useAppStore } from '@/store/app-store';
+import {
+  setSavedCountAtLastInterstitial,
+  useSavedCountAtLastInterstitial,
+} from '@/store/last-interstitial';
+import { getSavedCount } from '@/store/saved-count';
+
+import { isInterstitialDue } from './ad-cadence';
+
+interface InterstitialGateProps {
+  /** Whether the library has accepted, and `savedCount` includes, the route's photo. */
+  isPhotoSaved: boolean;
+  children: ReactNode;
+}
+
+/**
+ * Shows a due interstitial when the route is left by a button, a swipe or Android Back. The ad
+ * replaces the route's content, so Capture stays covered and its camera stopped until the ad closes.
+ */
+export function InterstitialGate({ isPhotoSaved, children }: InterstitialGateProps): ReactNode {
+  const { ads } = useServices();
+  const { hasAds } = useCapabilities();
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const router = useRouter();
+  const [adView, setAdView] = useState<ReactNode>(null);
+  const savedCount = getSavedCount(store);
+  const isDue = isInterstitialDue(savedCount, useSavedCountAtLastInterstitial());
+
+  async function showAdThenLeave(leaveAction: NavigationAction): Promise<void> {
+    // This also ends the prevention, so a swipe or Android Back closes the ad.
+    setSavedCountAtLastInterstitial(store, savedCount);
+    const outcome = await ads.showInterstitial(setAdView).catch(() => 'loadFailed' as const);
+    if (!navigation.isFocused()) return;
+    if (outcome === 'plusRequested') router.replace('/plus');
+    else navigation.dispatch(leaveAction);
+  }
+
+  usePreventRemove(hasAds && isPhotoSaved && isDue, ({ data }) => {
+    void showAdThenLeave(data.action);
+  });
+
+  return adView ?? children;
+}

@@ -1,0 +1,1 @@
+export { UnsavedScreen as default } from '@/features/preview/unsaved-screen';

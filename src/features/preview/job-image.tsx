@@ -1,0 +1,17 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+
+import { getPhotoUri, type SaveJob } from '@/photo/queue/save-job';
+import { useServices } from '@/services/services';
+
+interface JobImageProps extends Omit<ImageProps, 'source'> {
+  job: SaveJob;
+}
+
+/** Bypasses the image cache, which would keep a copy after the photo is saved or discarded. */
+export function JobImage({ job, ...imageProps }: JobImageProps): ReactNode {
+  const { files } = useServices();
+  return (
+    <Image source={files.getImageSource(getPhotoUri(job))} cachePolicy="none" {...imageProps} />
+  );
+}
