@@ -8,7 +8,8 @@ import {
 
 import type { FakePhone } from './fake-phone';
 
-const RESPONSE_DELAY_MS = 400;
+export const FAKE_DISPLAY_PRICE = '$4.99';
+export const PAYMENT_SHEET_DURATION_MS = 400;
 
 /** Simulates the billing service according to the fake phone's `store` state. */
 export function createPurchaseFake(phone: FakePhone): PurchaseService {
@@ -32,7 +33,7 @@ export function createPurchaseFake(phone: FakePhone): PurchaseService {
 
   async function purchase(): Promise<PurchaseResult> {
     await connect();
-    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+    await new Promise((resolve) => setTimeout(resolve, PAYMENT_SHEET_DURATION_MS));
     const { store } = phone.getState();
     if (store === 'declined')
       throw new AppError('purchaseFailed', `purchase failed: store=${store}`);
@@ -44,7 +45,7 @@ export function createPurchaseFake(phone: FakePhone): PurchaseService {
   return {
     queryOwned: () => connect().then(getOwnership),
     restore: () => connect().then(getOwnership),
-    fetchDisplayPrice: () => connect().then(() => '$4.99'),
+    fetchDisplayPrice: () => connect().then(() => FAKE_DISPLAY_PRICE),
     purchase,
     subscribe: (onPurchased) =>
       phone.subscribe(({ store }, previousState) => {

@@ -1,5 +1,5 @@
 import type { Language } from '@/core/language';
-import { DEFAULT_STAMP_STYLE, type StampOptions } from '@/stamp/stamp-options';
+import { DEFAULT_STAMP_STYLE, type StampFormat, type StampOptions } from '@/stamp/stamp-options';
 import type { Entitlement } from '@/store/entitlement';
 import type { SitePreset } from '@/store/presets';
 import type { Settings } from '@/store/settings';
@@ -35,13 +35,16 @@ export function getCapabilities({ isPlus }: Pick<Entitlement, 'isPlus'>): Capabi
   };
 }
 
+export function canUseFormat(format: StampFormat, capabilities: Capabilities): boolean {
+  return format !== 'dateAddressGps' || capabilities.canStampCoordinates;
+}
+
 /** Limits apply on read, so a refund deletes nothing and stored choices return with Plus. */
 export function getEffectiveSettings(settings: Settings, capabilities: Capabilities): Settings {
-  const isFormatLocked = settings.format === 'dateAddressGps' && !capabilities.canStampCoordinates;
   return {
     ...settings,
     ...(capabilities.canStyleStamp ? {} : DEFAULT_STAMP_STYLE),
-    format: isFormatLocked ? 'dateAddress' : settings.format,
+    format: canUseFormat(settings.format, capabilities) ? settings.format : 'dateAddress',
     customLine: capabilities.canUseCustomLine ? settings.customLine : null,
     isContinuousCaptureEnabled: capabilities.canKeepShooting && settings.isContinuousCaptureEnabled,
   };

@@ -15,8 +15,8 @@ import {
 } from './tier-policy';
 
 export function useCapabilities(): Capabilities {
-  const entitlement = useEntitlement();
-  return useMemo(() => getCapabilities(entitlement), [entitlement]);
+  const { isPlus } = useEntitlement();
+  return useMemo(() => getCapabilities({ isPlus }), [isPlus]);
 }
 
 export function useEffectiveSettings(): Settings {

@@ -1,5 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
+import { createPurchaseManager } from '@/entitlement/purchase-manager';
+import { PurchaseManagerContext } from '@/entitlement/use-purchases';
 import { createLocationService } from '@/location/location-service';
 import { LocationContext } from '@/location/use-location';
 import { createSaveQueue } from '@/photo/queue/save-queue';
@@ -17,14 +19,18 @@ export function RuntimeProviders({ children }: PropsWithChildren): ReactNode {
   const [locationService] = useState(() =>
     createLocationService({ services, store, isSaveInProgress: saveQueue.isSaveInProgress }),
   );
+  const [purchaseManager] = useState(() => createPurchaseManager({ services, store }));
 
   useEffect(() => saveQueue.start(), [saveQueue]);
   useEffect(() => () => locationService.close(), [locationService]);
+  useEffect(() => purchaseManager.start(), [purchaseManager]);
 
   return (
     <SaveQueueContext value={saveQueue}>
       <LocationContext value={locationService}>
-        <StampGraphicsProvider>{children}</StampGraphicsProvider>
+        <PurchaseManagerContext value={purchaseManager}>
+          <StampGraphicsProvider>{children}</StampGraphicsProvider>
+        </PurchaseManagerContext>
       </LocationContext>
     </SaveQueueContext>
   );

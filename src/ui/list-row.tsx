@@ -18,6 +18,8 @@ export interface ListRowProps extends AccessibilityProps {
   trailing?: ReactNode;
   /** A separate control at the end of the row, such as a menu button. */
   control?: ReactNode;
+  /** Moves a wide `control` below the title when both do not fit, as with large text. */
+  canControlWrap?: boolean;
   onPress?: () => void;
 }
 
@@ -31,6 +33,7 @@ export function ListRow({
   leading,
   trailing,
   control,
+  canControlWrap = false,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
@@ -56,7 +59,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, canControlWrap && styles.wrappingRow]}>
       {onPress === undefined ? (
         <View accessible style={contentStyle} {...accessibilityProps}>
           {content}
@@ -73,8 +76,11 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // `flex: 1` would set a flex basis of 0, and the row would never wrap.
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,6 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   contentBeforeControl: { paddingRight: SPACING.xs },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   control: { paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
 });

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE, usePalette } from './theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, usePalette, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
 const MAX_LABEL_FONT_SCALE = 1.4;
 
 interface Segment<Value> {
   value: Value;
-  /** The accessibility label, and the visible text unless `icon` or `shortLabel` is given. */
+  /** The accessibility label, and the visible text unless `renderIcon` or `shortLabel` is given. */
   label: string;
   shortLabel?: string;
-  icon?: IconName;
+  renderIcon?: (color: ColorName) => ReactNode;
 }
 
 interface SegmentedControlProps<Value> {
@@ -49,8 +48,8 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.segment}
           >
             <View style={[styles.indicator, isSelected && { backgroundColor: palette.text }]}>
-              {segment.icon ? (
-                <Icon name={segment.icon} color={color} />
+              {segment.renderIcon ? (
+                segment.renderIcon(color)
               ) : (
                 <Text
                   variant="bodyStrong"

@@ -1,3 +1,131 @@
 import { defineMessages } from '../define-messages';
 
-export const plusMessages = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, ko: {} });
+export const plusMessages = defineMessages({
+  en: {
+    title: 'Get <accent>Plus</accent>',
+    subtitle: 'Pay once. No subscription.',
+    benefits: {
+      noAds: { title: 'No ads, no watermark', body: 'Clean photos for your clients' },
+      sites: { title: 'Unlimited sites', body: 'Switch with one tap' },
+      stamp: { title: 'GPS and your own line', body: 'Any corner, three sizes, three colors' },
+      retroStamp: { title: 'Stamp photos you already took', body: 'Originals stay untouched' },
+      keepShooting: { title: 'Keep shooting', body: 'No preview between photos' },
+      report: { title: 'Photo reports', body: 'A PDF ready to hand in' },
+    },
+    loadingPrice: 'Loading the price…',
+    buy: 'Buy Plus · {{price}}',
+    purchasing: 'Waiting for the store…',
+    restore: 'Restore purchase',
+    restoring: 'Checking with the store…',
+    pending: {
+      title: 'Payment pending',
+      body: 'Plus unlocks as soon as the payment is approved. You can keep taking photos.',
+    },
+    restored: { title: 'Purchase restored', body: 'All Plus features are unlocked.' },
+    nothingToRestore: {
+      title: 'No purchase found',
+      body: 'Sign in to the store with the account that bought Plus, then try again.',
+    },
+    unlocked: {
+      title: 'Plus unlocked',
+      body: 'Thank you! Every feature is ready to use, with no ads and no watermark on new photos.',
+    },
+    owned: {
+      title: 'You have Plus',
+      body: 'Every feature is unlocked, and there is nothing more to pay.',
+    },
+  },
+  ja: {
+    title: '<accent>Plus</accent>にアップグレード',
+    subtitle: '買い切りです。月額料金はありません。',
+    benefits: {
+      noAds: { title: '広告なし・透かしなし', body: 'そのまま提出できる写真に' },
+      sites: { title: '現場をいくつでも登録', body: 'ワンタップで切り替え' },
+      stamp: { title: 'GPS座標とひとことメモ', body: '位置は四隅、サイズと色は各3種類' },
+      retroStamp: { title: '撮影済みの写真にもスタンプ', body: '元の写真はそのまま残ります' },
+      keepShooting: { title: '連続撮影', body: 'プレビューを挟まず次の1枚へ' },
+      report: { title: '写真報告書', body: 'すぐ提出できるPDFを作成' },
+    },
+    loadingPrice: '価格を確認中…',
+    buy: 'Plusを購入 · {{price}}',
+    purchasing: '購入手続き中…',
+    restore: '購入を復元',
+    restoring: 'ストアに確認中…',
+    pending: {
+      title: 'お支払いの承認待ちです',
+      body: '承認されると自動でPlusが有効になります。撮影はそのまま続けられます。',
+    },
+    restored: { title: '購入を復元しました', body: 'Plusの機能をすべて使えます。' },
+    nothingToRestore: {
+      title: '購入履歴が見つかりません',
+      body: 'Plusを購入したアカウントでストアにログインして、もう一度お試しください。',
+    },
+    unlocked: {
+      title: 'Plusへようこそ',
+      body: 'ありがとうございます。すべての機能を広告なしで使えます。今後の写真に透かしは入りません。',
+    },
+    owned: {
+      title: 'Plusは購入済みです',
+      body: 'すべての機能を使えます。追加の料金はかかりません。',
+    },
+  },
+  'zh-Hans': {
+    title: '升级到 <accent>Plus</accent>',
+    subtitle: '一次买断，无需订阅。',
+    benefits: {
+      noAds: { title: '无广告，无水印', body: '照片干净，可直接发给客户' },
+      sites: { title: '现场数量不限', body: '一键切换' },
+      stamp: { title: 'GPS 坐标和自定义文字', body: '四个位置、三种大小、三种颜色' },
+      retroStamp: { title: '为已拍照片添加时间戳', body: '原图保持不变' },
+      keepShooting: { title: '连续拍摄', body: '跳过预览，接着拍下一张' },
+      report: { title: '照片报告', body: '生成可直接提交的 PDF' },
+    },
+    loadingPrice: '正在获取价格…',
+    buy: '购买 Plus · {{price}}',
+    purchasing: '正在等待应用商店…',
+    restore: '恢复购买',
+    restoring: '正在查询应用商店…',
+    pending: { title: '付款待确认', body: '付款确认后将自动解锁 Plus，你可以继续拍照。' },
+    restored: { title: '已恢复购买', body: 'Plus 的全部功能已解锁。' },
+    nothingToRestore: {
+      title: '未找到购买记录',
+      body: '请用购买 Plus 的账户登录应用商店，然后重试。',
+    },
+    unlocked: {
+      title: '已解锁 Plus',
+      body: '感谢支持！所有功能现已可用，不再显示广告，新照片也不带水印。',
+    },
+    owned: { title: '你已拥有 Plus', body: '所有功能均已解锁，无需再付费。' },
+  },
+  ko: {
+    title: '<accent>Plus</accent>로 업그레이드',
+    subtitle: '구독 없이 한 번만 결제하세요.',
+    benefits: {
+      noAds: { title: '광고와 워터마크 제거', body: '고객에게 바로 보낼 수 있는 사진' },
+      sites: { title: '현장 무제한 등록', body: '탭 한 번으로 전환' },
+      stamp: { title: 'GPS 좌표와 한 줄 메모', body: '위치 4곳, 크기 3단계, 색상 3가지' },
+      retroStamp: { title: '이미 찍은 사진에도 스탬프', body: '원본은 그대로 유지' },
+      keepShooting: { title: '연속 촬영', body: '미리보기 없이 바로 다음 촬영' },
+      report: { title: '사진 보고서', body: '바로 제출할 수 있는 PDF' },
+    },
+    loadingPrice: '가격 확인 중…',
+    buy: 'Plus 구매 · {{price}}',
+    purchasing: '결제 진행 중…',
+    restore: '구매 복원',
+    restoring: '스토어에서 확인 중…',
+    pending: {
+      title: '결제 승인 대기 중',
+      body: '결제가 승인되면 Plus가 자동으로 적용됩니다. 촬영은 계속할 수 있습니다.',
+    },
+    restored: { title: '구매를 복원했습니다', body: 'Plus 기능을 모두 사용할 수 있습니다.' },
+    nothingToRestore: {
+      title: '구매 내역이 없습니다',
+      body: 'Plus를 구매한 계정으로 스토어에 로그인한 뒤 다시 시도하세요.',
+    },
+    unlocked: {
+      title: 'Plus가 적용되었습니다',
+      body: '감사합니다! 모든 기능을 광고 없이 사용할 수 있고, 새 사진에는 워터마크가 들어가지 않습니다.',
+    },
+    owned: { title: 'Plus 이용 중입니다', body: '추가 결제 없이 모든 기능을 사용할 수 있습니다.' },
+  },
+});

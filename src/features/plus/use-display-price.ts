@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+import { usePurchaseManager } from '@/entitlement/use-purchases';
+
+export type PriceState =
+  { status: 'loading' } | { status: 'ready'; displayPrice: string } | { status: 'failed' };
+
+export function useDisplayPrice(): { price: PriceState; reloadPrice: () => void } {
+  const { fetchDisplayPrice } = usePurchaseManager();
+  const [price, setPrice] = useState<PriceState>({ status: 'loading' });
+
+  useEffect(() => {
+    if (price.status !== 'loading') return;
+    void fetchDisplayPrice().then((displayPrice) => {
+      setPrice(displayPrice === null ? { status: 'failed' } : { status: 'ready', displayPrice });
+    });
+  }, [fetchDisplayPrice, price.status]);
+
+  return { price, reloadPrice: () => setPrice({ status: 'loading' }) };
+}
