@@ -1,10 +1,10 @@
 import { Skia } from '@shopify/react-native-skia';
 import type { SqlJsStatic } from 'sql.js';
 
+import { createHouseAdService } from '@/ads/house-ad-service';
 import { createGazetteer } from '@/location/gazetteer/gazetteer';
 import { loadStampGraphics } from '@/stamp/load-stamp-graphics';
 
-import { createAdFake } from '../ad-fake';
 import { createFakeServices, type FakeServices } from '../create-fake-services';
 import type { FakePhone } from '../fake-phone';
 import type { FakeDisk } from '../file-storage-fake';
@@ -21,7 +21,7 @@ export function createBrowserServices(
   sqlJs: SqlJsStatic,
 ): FakeServices {
   const services: FakeServices = createFakeServices(phone, {
-    ads: createAdFake(),
+    ads: createHouseAdService(),
     gazetteer: createGazetteer(),
     haptics: { playEffect: () => undefined },
     loadStampGraphics,
