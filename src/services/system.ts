@@ -1,3 +1,5 @@
+export const VENDOR_NAMES = { apple: 'Apple', google: 'Google' } as const;
+
 export interface System {
   /** Selects the names of the map service and the app store in users' text. */
   vendor: 'apple' | 'google';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/services';
+import { VENDOR_NAMES } from '@/services/system';
 import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
 import { ListSection } from '@/ui/list-section';
@@ -10,8 +11,6 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme';
 
 import { AboutPage } from './about-page';
-
-const VENDOR_NAMES = { apple: 'Apple', google: 'Google' };
 
 const TOPICS = [
   { name: 'metadata', icon: 'image-marker-outline' },
