@@ -1,6 +1,7 @@
 import type { Language } from '@/core/language';
 
 import { adsMessages } from './messages/ads';
+import { batchMessages } from './messages/batch';
 import { captureMessages } from './messages/capture';
 import { commonMessages } from './messages/common';
 import { customLineMessages } from './messages/custom-line';
@@ -22,6 +23,7 @@ import { unsavedMessages } from './messages/unsaved';
 
 const MESSAGE_GROUPS = {
   ads: adsMessages,
+  batch: batchMessages,
   capture: captureMessages,
   common: commonMessages,
   customLine: customLineMessages,

@@ -1,5 +1,4 @@
 import { AppError } from '@/core/app-error';
-import type { EncodingOptions } from '@/core/photo-quality';
 import type { Services } from '@/services/services';
 
 import type { SkiaContainer } from './container/image-container';
@@ -9,7 +8,7 @@ import { readExifTags } from './metadata/photo-tags';
 import { getOrientationAfterConversion } from './photo-geometry';
 
 /** Nearly lossless, because the result is encoded again. */
-const CONVERSION_OPTIONS: EncodingOptions = { maxLongEdgePx: Infinity, jpegQuality: 98 };
+const CONVERSION_JPEG_QUALITY = 98;
 
 export type PhotoSourceServices = Pick<Services, 'files' | 'imageConverter'>;
 
@@ -22,8 +21,10 @@ export interface PhotoSource {
 async function convertWithSystemDecoder(
   { files, imageConverter }: PhotoSourceServices,
   uri: string,
+  maxLongEdgePx: number,
 ): Promise<SkiaContainer> {
-  const converted = await imageConverter.convertToJpeg(uri, CONVERSION_OPTIONS);
+  const options = { maxLongEdgePx, jpegQuality: CONVERSION_JPEG_QUALITY };
+  const converted = await imageConverter.convertToJpeg(uri, options);
   try {
     const container = await readContainer(files, converted.uri);
     if (container.decoder === 'skia') return container;
@@ -33,10 +34,11 @@ async function convertWithSystemDecoder(
   }
 }
 
-/** Reads a photo in a form that Skia decodes. */
+/** Reads a photo in a form that Skia decodes. `maxConvertedEdgePx` reduces only HEIC and AVIF. */
 export async function readPhotoSource(
   services: PhotoSourceServices,
   uri: string,
+  maxConvertedEdgePx = Infinity,
 ): Promise<PhotoSource> {
   const container = await readContainer(services.files, uri);
   // Conversion drops the EXIF, so it is read from the original.
@@ -45,7 +47,7 @@ export async function readPhotoSource(
   const camera = readCameraTags(exif);
   if (container.decoder === 'skia') return { container, exifOrientation, camera };
 
-  const converted = await convertWithSystemDecoder(services, uri);
+  const converted = await convertWithSystemDecoder(services, uri, maxConvertedEdgePx);
   return {
     container: converted,
     exifOrientation: getOrientationAfterConversion(

@@ -16,7 +16,7 @@ export async function createThumbnail(
   uri: string,
   { maxLongEdgePx, jpegQuality }: EncodingOptions,
 ): Promise<ConvertedImage> {
-  const source = await readPhotoSource(services, uri);
+  const source = await readPhotoSource(services, uri, maxLongEdgePx);
   const size = getOutputSize(source, maxLongEdgePx);
   const output = { outputSize: size, jpegQuality, stampPicture: null, metadataSegments: [] };
   const bytes = await renderSource(services.photoRenderer, source, output);

@@ -79,13 +79,11 @@ export async function importPhotos(
 
   const pickedPhotos = await services.photoPicker.pickPhotos(options.source, maxCount);
   for (const [index, { uri, fileName }] of pickedPhotos.entries()) {
-    // Android's fallback for phones without the photo picker ignores the limit.
-    if (options.signal.aborted || index >= maxCount) {
+    if (options.signal.aborted) {
       deleteTemporaryFile(services.files, uri);
       continue;
     }
-    const totalCount = Math.min(pickedPhotos.length, maxCount);
-    options.onProgress({ completedCount: index, totalCount });
+    options.onProgress({ completedCount: index, totalCount: pickedPhotos.length });
     const photoNumber = firstPhotoNumber + index;
     try {
       const info = await inspectPhoto(services.files, uri);
