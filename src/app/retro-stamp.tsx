@@ -1,0 +1,1 @@
+export { RetroStampScreen as default } from '@/features/retro-stamp/retro-stamp-screen';

@@ -1,0 +1,68 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AppErrorCode } from '@/core/app-error';
+import type { AddressResolver } from '@/location/address-resolver';
+import type { BatchProgress, ImportServices, PhotoFailure } from '@/photo/import/import-photos';
+import type { SaveQueue } from '@/photo/queue/save-queue';
+
+import { hasEdits, type BatchPhoto, type BatchSettings } from './batch-photo';
+
+export interface SaveFailure extends PhotoFailure {
+  thumbnailUri: string;
+}
+
+export interface SaveResult {
+  savedCount: number;
+  failures: SaveFailure[];
+  /** The error that stopped the batch, because it concerns the phone and not one photo. */
+  blockingErrorCode: AppErrorCode | null;
+}
+
+export type BatchActivity =
+  | { status: 'editing' | 'picking' }
+  | { status: 'loading' | 'saving'; progress: BatchProgress }
+  | { status: 'finished'; result: SaveResult };
+
+export interface BatchState {
+  activity: BatchActivity;
+  isCancelling: boolean;
+  /** The unsaved photos. A photo leaves the batch when the library accepts it. */
+  photos: BatchPhoto[];
+  selectedPhotoNumber: number | null;
+  /** The picked files that could not be read. The result of a save lists them again. */
+  loadFailures: PhotoFailure[];
+  /** The part of `loadFailures` that the user has not acknowledged. */
+  newLoadFailures: PhotoFailure[];
+  pickerErrorCode: AppErrorCode | null;
+}
+
+export const INITIAL_BATCH_STATE: BatchState = {
+  activity: { status: 'editing' },
+  isCancelling: false,
+  photos: [],
+  selectedPhotoNumber: null,
+  loadFailures: [],
+  newLoadFailures: [],
+  pickerErrorCode: null,
+};
+
+export interface BatchDependencies {
+  services: ImportServices;
+  queue: SaveQueue;
+  resolveAddress: AddressResolver;
+  settings: BatchSettings;
+}
+
+export interface BatchContext extends BatchDependencies {
+  state: StoreApi<BatchState>;
+}
+
+/** After the selected photo has left the batch, returns the next one, or else the last one. */
+export function getSelectedPhoto({ photos, selectedPhotoNumber }: BatchState): BatchPhoto | null {
+  const photo = photos.find(({ photoNumber }) => photoNumber >= (selectedPhotoNumber ?? 0));
+  return photo ?? photos.at(-1) ?? null;
+}
+
+export function hasUnsavedWork({ activity, photos }: BatchState): boolean {
+  return activity.status === 'saving' || photos.some(hasEdits);
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MAX_BATCH_PHOTO_COUNT } from '@/photo/import/import-photos';
+import { ErrorNotice } from '@/ui/error-notice';
+import { IconButton } from '@/ui/icon-button';
+import { ListRow } from '@/ui/list-row';
+import { ListSection } from '@/ui/list-section';
+import { Notice } from '@/ui/notice';
+import { SPACING, usePalette } from '@/ui/theme';
+
+import { isUndated, type BatchPhoto } from './batch-photo';
+import { FieldEditor, type EditableField } from './field-editor';
+import { PhotoNotices } from './photo-notices';
+import { PhotoPreview } from './photo-preview';
+import { PickerSourceSheet } from './picker-source-sheet';
+import { SaveFooter } from './save-footer';
+import { StampFields } from './stamp-fields';
+import { ThumbnailStrip } from './thumbnail-strip';
+import type { BatchProps } from './use-stamp-batch';
+
+interface EditingViewProps extends BatchProps {
+  /** The selected photo. */
+  photo: BatchPhoto;
+}
+
+export function EditingView({ batch, state, photo }: EditingViewProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [editedField, setEditedField] = useState<EditableField | null>(null);
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const { photos, pickerErrorCode } = state;
+  const { photoNumber, fileName } = photo;
+
+  function editMissingDate(): void {
+    const undatedPhoto = [photo, ...photos].find(isUndated) ?? photo;
+    batch.selectPhoto(undatedPhoto.photoNumber);
+    setEditedField('localDateTime');
+  }
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <PhotoPreview
+          photo={photo}
+          settings={batch.settings}
+          style={[styles.preview, { backgroundColor: palette.cameraBackground }]}
+        />
+        <ThumbnailStrip
+          photos={photos}
+          selectedPhoto={photo}
+          isPicking={state.activity.status === 'picking'}
+          onSelect={batch.selectPhoto}
+          onAdd={() => setIsSourceSheetOpen(true)}
+        />
+        <View style={styles.cards}>
+          {pickerErrorCode !== null && <ErrorNotice code={pickerErrorCode} />}
+          {photos.length >= MAX_BATCH_PHOTO_COUNT && (
+            <Notice
+              icon="information-outline"
+              title={t('retroStamp.limit', { maxCount: MAX_BATCH_PHOTO_COUNT })}
+              body={t('retroStamp.limitBody')}
+            />
+          )}
+          <PhotoNotices batch={batch} photo={photo} />
+          <StampFields photo={photo} settings={batch.settings} onEdit={setEditedField} />
+          <ListSection>
+            <ListRow
+              title={t('batch.photoName', { photoNumber, fileName })}
+              titleColor="muted"
+              maxLineCount={2}
+              control={
+                <IconButton
+                  icon="minus-circle-outline"
+                  label={t('retroStamp.removePhoto')}
+                  onPress={() => batch.removePhoto(photoNumber)}
+                />
+              }
+            />
+          </ListSection>
+        </View>
+      </ScrollView>
+      <SaveFooter batch={batch} state={state} onEnterDate={editMissingDate} />
+      {editedField !== null && (
+        <FieldEditor
+          batch={batch}
+          photo={photo}
+          photoCount={photos.length}
+          field={editedField}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+      {isSourceSheetOpen && (
+        <PickerSourceSheet
+          onSelect={(source) => void batch.addPhotos(source)}
+          onClose={() => setIsSourceSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm },
+  preview: { width: '100%', aspectRatio: 4 / 3 },
+  cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});
