@@ -21,7 +21,7 @@ const BAR_INSET = 0.14 * EM;
 const TEXT_LEFT = PADDING + BAR_WIDTH + PADDING;
 
 const DARK_BACKDROP = { backdrop: 'rgba(0,0,0,0.4)', outline: 'rgba(0,0,0,0.6)', bar: '#FFC61A' };
-const PALETTES = {
+export const STAMP_PALETTES = {
   white: { ...DARK_BACKDROP, text: '#FFFFFF' },
   yellow: { ...DARK_BACKDROP, text: '#FFD60A' },
   black: {
@@ -66,9 +66,10 @@ function fillRoundedRect(target: DrawTarget, rect: SkRect, radius: number, color
   paint.dispose();
 }
 
-function drawPanel(target: DrawTarget, stamp: Stamp): void {
+/** Returns the panel's size on the image. */
+function drawPanel(target: DrawTarget, stamp: Stamp): Size {
   const { graphics, canvas, area, referenceEdge } = target;
-  const palette = PALETTES[stamp.style.color];
+  const palette = STAMP_PALETTES[stamp.style.color];
   const nominalScale = (referenceEdge * TEXT_HEIGHT_RATIOS[stamp.style.size]) / EM;
   // Wrapping at the short edge gives the same line breaks at every aspect ratio.
   const maxWidth = Math.min(area.width, referenceEdge * (1 - 2 * MARGIN_RATIO));
@@ -101,6 +102,7 @@ function drawPanel(target: DrawTarget, stamp: Stamp): void {
   text.draw(canvas, TEXT_LEFT, PADDING);
   canvas.restore();
   text.dispose();
+  return { width: size.width * scale, height: size.height * scale };
 }
 
 function drawWatermark(target: DrawTarget, { watermark, language, style }: Stamp): void {
@@ -110,8 +112,8 @@ function drawWatermark(target: DrawTarget, { watermark, language, style }: Stamp
   const text = layOutText(graphics, {
     lines: [{ text: watermark, isBold: false }],
     language,
-    color: PALETTES.white.text,
-    outlineColor: PALETTES.white.outline,
+    color: STAMP_PALETTES.white.text,
+    outlineColor: STAMP_PALETTES.white.outline,
     maxWidth: area.width / scale,
   });
 
@@ -124,7 +126,8 @@ function drawWatermark(target: DrawTarget, { watermark, language, style }: Stamp
 
 /**
  * Draws the stamp and watermark of an upright image. The overlay, the samples and the saved photo
- * all use it. `stampScale` enlarges the stamp of a sample.
+ * all use it. `stampScale` enlarges the stamp of a sample. Returns the stamp's extent from its
+ * corner, including the margin.
  */
 export function drawStamp(
   graphics: StampGraphics,
@@ -132,11 +135,12 @@ export function drawStamp(
   stamp: Stamp,
   { width, height }: Size,
   stampScale = 1,
-): void {
+): Size {
   const referenceEdge = Math.min(width, height) * stampScale;
   const margin = referenceEdge * MARGIN_RATIO;
   const area = { x: margin, y: margin, width: width - 2 * margin, height: height - 2 * margin };
   const target = { graphics, canvas, area, referenceEdge };
-  drawPanel(target, stamp);
+  const panelSize = drawPanel(target, stamp);
   drawWatermark(target, stamp);
+  return { width: panelSize.width + margin, height: panelSize.height + margin };
 }

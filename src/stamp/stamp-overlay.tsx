@@ -7,6 +7,7 @@ import type { DeviceOrientation, Size } from '@/core/geometry';
 import { getStampLines, type Stamp } from './create-stamp';
 import { drawStamp } from './draw-stamp';
 import { recordPicture } from './record-picture';
+import type { StampGraphics } from './stamp-graphics';
 import { StampGraphicsContext } from './stamp-graphics-context';
 
 interface StampOverlayProps {
@@ -16,6 +17,33 @@ interface StampOverlayProps {
   orientation?: DeviceOrientation;
   /** Multiplies the size that the stamp has on a photo of this shape. */
   stampScale?: number;
+  /** Reports the stamp's extent from the top or bottom edge of the view, including its margin. */
+  onStampHeightChange?: (stampHeight: number) => void;
+}
+
+interface Recording {
+  picture: SkPicture | null;
+  stampHeight: number;
+}
+
+function recordOverlay(
+  graphics: StampGraphics | null,
+  stamp: Stamp,
+  { width, height }: Size,
+  orientation: DeviceOrientation,
+  stampScale: number,
+): Recording {
+  if (graphics === null || width <= 0 || height <= 0) return { picture: null, stampHeight: 0 };
+  const isSideways = orientation === 90 || orientation === 270;
+  const uprightSize = isSideways ? { width: height, height: width } : { width, height };
+  let stampHeight = 0;
+  const picture = recordPicture(graphics.skia, { width, height }, (canvas) => {
+    canvas.rotate(orientation, width / 2, height / 2);
+    canvas.translate((width - uprightSize.width) / 2, (height - uprightSize.height) / 2);
+    const extent = drawStamp(graphics, canvas, stamp, uprightSize, stampScale);
+    stampHeight = isSideways ? extent.width : extent.height;
+  });
+  return { picture, stampHeight };
 }
 
 /**
@@ -36,20 +64,18 @@ export function StampOverlay({
   size: { width, height },
   orientation = 0,
   stampScale = 1,
+  onStampHeightChange,
 }: StampOverlayProps): ReactNode {
   const graphics = useContext(StampGraphicsContext);
 
-  const picture = useMemo(() => {
-    if (graphics === null || width <= 0 || height <= 0) return null;
-    const isSideways = orientation === 90 || orientation === 270;
-    const uprightSize = isSideways ? { width: height, height: width } : { width, height };
-    return recordPicture(graphics.skia, { width, height }, (canvas) => {
-      canvas.rotate(orientation, width / 2, height / 2);
-      canvas.translate((width - uprightSize.width) / 2, (height - uprightSize.height) / 2);
-      drawStamp(graphics, canvas, stamp, uprightSize, stampScale);
-    });
-  }, [graphics, stamp, width, height, orientation, stampScale]);
+  const { picture, stampHeight } = useMemo(
+    () => recordOverlay(graphics, stamp, { width, height }, orientation, stampScale),
+    [graphics, stamp, width, height, orientation, stampScale],
+  );
   useDisposeWhenReplaced(picture);
+  useEffect(() => {
+    onStampHeightChange?.(stampHeight);
+  }, [onStampHeightChange, stampHeight]);
 
   return (
     <View
