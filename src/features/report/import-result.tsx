@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoFailure } from '@/photo/import/import-photos';
+import { Button } from '@/ui/button';
+import { FailureList } from '@/ui/failure-list';
+import { Footer, ScrollContent } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { Toast } from '@/ui/toast';
+
+interface ImportResultProps {
+  failures: PhotoFailure[];
+  duplicateCount: number;
+  onDismiss: () => void;
+}
+
+/** Accounts for each picked photo that was not added. */
+export function ImportResult({
+  failures,
+  duplicateCount,
+  onDismiss,
+}: ImportResultProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {duplicateCount > 0 && (
+        <Toast tone="info" message={t('report.duplicates', { count: duplicateCount })} />
+      )}
+      {failures.length > 0 && (
+        <Sheet title={t('report.unreadable', { count: failures.length })} onClose={onDismiss}>
+          <ScrollContent>
+            <FailureList failures={failures} />
+          </ScrollContent>
+          <Footer>
+            <Button label={t('common.continue')} onPress={onDismiss} />
+          </Footer>
+        </Sheet>
+      )}
+    </>
+  );
+}
