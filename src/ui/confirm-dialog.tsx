@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from './button';
@@ -30,7 +30,6 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const palette = usePalette();
   useAnnouncement(title);
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Overlay onClose={onCancel}>

@@ -4,11 +4,12 @@ import {
   useCallback,
   useEffect,
   useId,
+  useLayoutEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { createStore, useStore, type StoreApi } from 'zustand';
@@ -55,6 +56,10 @@ interface OverlayProps {
 export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   const palette = usePalette();
   const isTopOverlay = useIsTopOverlay();
+
+  // An open keyboard would cover the overlay. A layout effect runs before the portal mounts
+  // `children`, so a field with autoFocus among them keeps its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useFocusEffect(
     useCallback(() => {

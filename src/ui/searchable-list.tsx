@@ -4,31 +4,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { createTextFilter } from '@/core/text-search';
 
-import { ListDivider } from './list-section';
+import { CardRow } from './card-row';
 import { SearchField } from './search-field';
 import { Text } from './text';
-import { RADIUS, ROW_HEIGHT, SPACING, usePalette } from './theme';
+import { RADIUS, ROW_HEIGHT, SPACING } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 /** A shorter list fits on the screen. */
 export const MIN_SEARCHABLE_ITEM_COUNT = 8;
 const VISIBLE_ROW_COUNT = 9;
-
-interface CardRowProps {
-  isFirst: boolean;
-  isLast: boolean;
-  children: ReactNode;
-}
-
-function CardRow({ isFirst, isLast, children }: CardRowProps): ReactNode {
-  const backgroundColor = usePalette().surface;
-  return (
-    <View style={[{ backgroundColor }, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      {!isFirst && <ListDivider />}
-      {children}
-    </View>
-  );
-}
 
 function NoMatchesMessage(): ReactNode {
   const message = useTranslation().t('fields.noMatches');
@@ -110,14 +94,4 @@ const styles = StyleSheet.create({
   searchableContainer: { height: VISIBLE_ROW_COUNT * ROW_HEIGHT },
   list: { borderRadius: RADIUS.card },
   noMatches: { padding: SPACING.xl },
-  firstRow: {
-    overflow: 'hidden',
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: {
-    overflow: 'hidden',
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
 });

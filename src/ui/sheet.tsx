@@ -18,6 +18,7 @@ import { KeyboardSafeView } from './keyboard-safe-view';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS, usePalette } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const CLOSING_DRAG_DISTANCE = 96;
 const CLOSING_DRAG_VELOCITY = 800;
@@ -53,12 +54,15 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
     });
 
   return (
-    <KeyboardSafeView style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}>
-      <Animated.View
-        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-        exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-        style={styles.slider}
-      >
+    // The slide animates to a position that is fixed at its start. It therefore moves this
+    // full-size view, whose layout does not change when the keyboard opens meanwhile.
+    <Animated.View
+      entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+      exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <KeyboardSafeView style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}>
         <Animated.View
           style={[
             styles.sheet,
@@ -79,8 +83,8 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
           </GestureDetector>
           {children}
         </Animated.View>
-      </Animated.View>
-    </KeyboardSafeView>
+      </KeyboardSafeView>
+    </Animated.View>
   );
 }
 
@@ -92,10 +96,16 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useAnnouncement(title);
 
   function requestClose(): void {
     if (hasUnsavedEdits) setIsConfirmingDiscard(true);
     else onClose();
+  }
+
+  function discardEdits(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
   }
 
   return (
@@ -106,7 +116,10 @@ export function Sheet({
         </SheetPanel>
       </Overlay>
       {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
+        <DiscardDialog
+          onDiscard={discardEdits}
+          onKeepEditing={() => setIsConfirmingDiscard(false)}
+        />
       )}
     </>
   );
@@ -114,7 +127,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end' },
-  slider: { flexShrink: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handle: {
     width: 36,

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { TRANSITION_DURATION_MS } from './theme';
 import { useGoBack } from './use-go-back';
@@ -13,11 +14,14 @@ export function useRouteSheet(): RouteSheet {
   const goBack = useGoBack();
   const [isOpen, setIsOpen] = useState(true);
 
-  useEffect(() => {
-    if (isOpen) return;
-    const timer = setTimeout(goBack, TRANSITION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, goBack]);
+  // Only a focused route can be left. If another covers this one, the timer starts on return.
+  useFocusEffect(
+    useCallback(() => {
+      if (isOpen) return;
+      const timer = setTimeout(goBack, TRANSITION_DURATION_MS);
+      return () => clearTimeout(timer);
+    }, [isOpen, goBack]),
+  );
 
   return { isOpen, closeSheet: useCallback(() => setIsOpen(false), []) };
 }

@@ -12,4 +12,5 @@ export const presetFormSchema = z.object({
   note: createOptionalLineSchema(NOTE_LIMIT),
 });
 
+export type PresetTexts = z.input<typeof presetFormSchema>;
 export type PresetFields = z.output<typeof presetFormSchema>;

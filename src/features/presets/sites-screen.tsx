@@ -7,17 +7,19 @@ import { addPreset, deletePreset, updatePreset, type SitePreset } from '@/store/
 import { updateSettings } from '@/store/settings';
 import { ActionSheet } from '@/ui/action-sheet';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { Sheet } from '@/ui/sheet';
 import { useRouteSheet } from '@/ui/use-route-sheet';
 
+import { PresetForm } from './preset-form';
 import type { PresetFields } from './preset-form-schema';
-import { PresetFormSheet } from './preset-form-sheet';
-import { PresetListSheet } from './preset-list-sheet';
+import { PresetList } from './preset-list';
+import { getPresetTexts, usePresetForm } from './use-preset-form';
 
 type SitesStep =
   | { name: 'list' }
-  // The id exists before the form is saved, so that a double tap on Save adds one preset.
-  | { name: 'add'; presetId: string }
-  | { name: 'menu' | 'edit' | 'delete'; preset: SitePreset };
+  // A new preset gets its id when the form opens, so that a double tap on Save adds it once.
+  | { name: 'add' | 'edit'; presetId: string }
+  | { name: 'menu' | 'delete'; preset: SitePreset };
 
 export function SitesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,9 +27,21 @@ export function SitesScreen(): ReactNode {
   const { clock, haptics, system } = useServices();
   const { isOpen, closeSheet } = useRouteSheet();
   const [step, setStep] = useState<SitesStep>({ name: 'list' });
+  const form = usePresetForm();
+  const isFormStep = step.name === 'add' || step.name === 'edit';
 
   function showList(): void {
     setStep({ name: 'list' });
+  }
+
+  function showAddForm(): void {
+    form.reset(getPresetTexts());
+    setStep({ name: 'add', presetId: system.createUuid() });
+  }
+
+  function showEditForm(preset: SitePreset): void {
+    form.reset(getPresetTexts(preset));
+    setStep({ name: 'edit', presetId: preset.id });
   }
 
   function selectPreset(activePresetId: string | null): void {
@@ -54,31 +68,28 @@ export function SitesScreen(): ReactNode {
   }
 
   if (!isOpen) return null;
-  if (step.name === 'add') {
-    return (
-      <PresetFormSheet
-        onSave={(fields) => saveNewPreset(step.presetId, fields)}
-        onClose={showList}
-      />
-    );
-  }
-  if (step.name === 'edit') {
-    return (
-      <PresetFormSheet
-        preset={step.preset}
-        onSave={(fields) => saveEdits(step.preset.id, fields)}
-        onClose={showList}
-      />
-    );
-  }
   return (
     <>
-      <PresetListSheet
-        onSelect={selectPreset}
-        onAdd={() => setStep({ name: 'add', presetId: system.createUuid() })}
-        onOpenMenu={(preset) => setStep({ name: 'menu', preset })}
-        onClose={closeSheet}
-      />
+      {/* The list and the form share a sheet, which thus keeps tracking an open keyboard. */}
+      <Sheet
+        title={t(isFormStep ? `presets.${step.name}Title` : 'presets.title')}
+        hasUnsavedEdits={form.formState.isDirty && isFormStep}
+        onClose={isFormStep ? showList : closeSheet}
+      >
+        {step.name === 'add' && (
+          <PresetForm form={form} onSave={(fields) => saveNewPreset(step.presetId, fields)} />
+        )}
+        {step.name === 'edit' && (
+          <PresetForm form={form} onSave={(fields) => saveEdits(step.presetId, fields)} />
+        )}
+        {!isFormStep && (
+          <PresetList
+            onSelect={selectPreset}
+            onAdd={showAddForm}
+            onOpenMenu={(preset) => setStep({ name: 'menu', preset })}
+          />
+        )}
+      </Sheet>
       {step.name === 'menu' && (
         <ActionSheet
           title={step.preset.name}
@@ -86,7 +97,7 @@ export function SitesScreen(): ReactNode {
             {
               icon: 'pencil-outline',
               label: t('common.edit'),
-              onPress: () => setStep({ ...step, name: 'edit' }),
+              onPress: () => showEditForm(step.preset),
             },
             {
               icon: 'trash-can-outline',

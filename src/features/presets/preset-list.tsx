@@ -9,7 +9,6 @@ import { Button } from '@/ui/button';
 import { OptionRow } from '@/ui/option-row';
 import { Footer } from '@/ui/screen';
 import { MIN_SEARCHABLE_ITEM_COUNT, SearchableList } from '@/ui/searchable-list';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme';
 
@@ -26,20 +25,14 @@ function orderPresets(presets: SitePreset[], activePresetId: string | null): Sit
   ];
 }
 
-interface PresetListSheetProps {
+interface PresetListProps {
   /** Null selects None. */
   onSelect: (presetId: string | null) => void;
   onAdd: () => void;
   onOpenMenu: (preset: SitePreset) => void;
-  onClose: () => void;
 }
 
-export function PresetListSheet({
-  onSelect,
-  onAdd,
-  onOpenMenu,
-  onClose,
-}: PresetListSheetProps): ReactNode {
+export function PresetList({ onSelect, onAdd, onOpenMenu }: PresetListProps): ReactNode {
   const { t } = useTranslation();
   const presets = usePresets();
   const capabilities = useCapabilities();
@@ -65,7 +58,7 @@ export function PresetListSheet({
   }
 
   return (
-    <Sheet title={t('presets.title')} onClose={onClose}>
+    <>
       {presets.length === 0 ? (
         <EmptyPresets />
       ) : (
@@ -100,7 +93,7 @@ export function PresetListSheet({
           onPress={canAdd ? onAdd : () => runAfterUpgrade(onAdd)}
         />
       </Footer>
-    </Sheet>
+    </>
   );
 }
 

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TEXT_LIMITS } from '@/core/user-text';
@@ -8,40 +6,26 @@ import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { LineField } from '@/ui/line-field';
 import { Footer, ScrollContent } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
 
-import { NOTE_LIMIT, presetFormSchema, type PresetFields } from './preset-form-schema';
+import { NOTE_LIMIT, type PresetFields } from './preset-form-schema';
+import type { PresetFormState } from './use-preset-form';
 
-interface PresetFormSheetProps {
-  /** Absent for a new site. */
-  preset?: PresetFields;
+interface PresetFormProps {
+  form: PresetFormState;
   onSave: (fields: PresetFields) => void;
-  onClose: () => void;
 }
 
-export function PresetFormSheet({ preset, onSave, onClose }: PresetFormSheetProps): ReactNode {
+export function PresetForm({ form, onSave }: PresetFormProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { control, formState, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(presetFormSchema),
-    mode: 'onChange',
-    defaultValues: {
-      name: preset?.name ?? '',
-      addressOverride: preset?.addressOverride ?? '',
-      note: preset?.note ?? '',
-    },
-  });
+  const { control, formState, handleSubmit, setFocus } = form;
 
   function submitForm(): void {
     void handleSubmit(onSave, () => haptics.playEffect('error'))();
   }
 
   return (
-    <Sheet
-      title={t(preset ? 'presets.editTitle' : 'presets.newTitle')}
-      hasUnsavedEdits={formState.isDirty}
-      onClose={onClose}
-    >
+    <>
       <ScrollContent>
         <LineField
           control={control}
@@ -49,7 +33,7 @@ export function PresetFormSheet({ preset, onSave, onClose }: PresetFormSheetProp
           label={t('presets.name')}
           requiredText={t('presets.nameRequired')}
           maxCodePointCount={TEXT_LIMITS.siteName}
-          autoFocus={!preset}
+          autoFocus={formState.defaultValues?.name === ''}
           autoCapitalize="words"
           enterKeyHint="next"
           submitBehavior="submit"
@@ -81,6 +65,6 @@ export function PresetFormSheet({ preset, onSave, onClose }: PresetFormSheetProp
       <Footer>
         <Button label={t('presets.save')} onPress={submitForm} />
       </Footer>
-    </Sheet>
+    </>
   );
 }

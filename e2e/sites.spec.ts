@@ -1,0 +1,73 @@
+import { expect, type Page } from '@playwright/test';
+
+import { openApp, pressButton, test } from './fixtures';
+
+async function openSiteForm(page: Page) {
+  await openApp(page, '/sites?siteCount=0');
+  await pressButton(page, 'Add site');
+  return page.getByRole('textbox', { name: 'Site name' });
+}
+
+/** Types `reading` one character at a time in an input method, and then converts it to `text`. */
+async function composeText(page: Page, reading: string, text: string) {
+  const devTools = await page.context().newCDPSession(page);
+  for (let length = 1; length <= reading.length; length++) {
+    await devTools.send('Input.imeSetComposition', {
+      text: reading.slice(0, length),
+      selectionStart: length,
+      selectionEnd: length,
+    });
+  }
+  await devTools.send('Input.insertText', { text });
+}
+
+async function swipeSheetDown(page: Page, title: string) {
+  const heading = page.getByRole('heading', { name: title, exact: true });
+  await heading.hover();
+  const { x, y } = await heading.evaluate((element) => element.getBoundingClientRect());
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 200, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('accepts a composition whose reading exceeds the limit until it is converted', async ({
+  page,
+}) => {
+  const prefix = '現'.repeat(36);
+  const nameField = await openSiteForm(page);
+  await nameField.fill(prefix);
+
+  await composeText(page, 'しんちくこうじ', '新築工事');
+  await pressButton(page, 'Save site');
+
+  await expect(
+    page.getByRole('button', { name: `Site: ${prefix}新築工事`, exact: true }),
+  ).toBeVisible();
+});
+
+test('finds one of 500 sites through an input method', async ({ page }) => {
+  await openApp(page, '/sites?store=owned&siteCount=500');
+  await page.getByRole('searchbox').click();
+
+  await composeText(page, 'まるのうち', '丸の内');
+
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/丸の内タワー/]);
+});
+
+test('closes the sheet by a swipe', async ({ page }) => {
+  await openApp(page, '/sites?siteCount=1');
+
+  await swipeSheetDown(page, 'Sites');
+
+  await expect(page).toHaveURL('/');
+});
+
+test('asks before a swipe discards typed text', async ({ page }) => {
+  const nameField = await openSiteForm(page);
+  await nameField.fill('North Depot');
+
+  await swipeSheetDown(page, 'New site');
+  await pressButton(page, 'Keep editing');
+
+  await expect(nameField).toHaveValue('North Depot');
+});
