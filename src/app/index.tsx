@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+export { HomeScreen as default } from '@/features/capture/home-screen';

@@ -1,0 +1,52 @@
+import { useEffect, useMemo, type ReactNode, type Ref } from 'react';
+import { useStore } from 'zustand';
+
+import type { DeviceOrientation } from '@/core/geometry';
+import type { CameraHandle } from '@/services/camera';
+import { useServices } from '@/services/services';
+
+import { useCameraStore } from './camera-context';
+import { applyOrientation, turnOffTorch } from './camera-state';
+
+interface LiveCameraProps {
+  ref: Ref<CameraHandle>;
+  isVisible: boolean;
+}
+
+/** Connects the camera view to the camera store. */
+export function LiveCamera({ ref, isVisible }: LiveCameraProps): ReactNode {
+  const { camera } = useServices();
+  const cameraStore = useCameraStore();
+  const { facing, flashMode, zoom, isExposing, hasFailed } = useStore(cameraStore);
+  // Stopping or unmounting the camera cancels an exposure.
+  const isActive = isVisible || isExposing;
+  const isMounted = !hasFailed || isExposing;
+
+  const eventHandlers = useMemo(
+    () => ({
+      onReadyChange: (isReady: boolean) => cameraStore.setState({ isReady }),
+      onOrientationChange: (orientation: DeviceOrientation) =>
+        cameraStore.setState((state) => applyOrientation(state, orientation)),
+      onError: () => cameraStore.setState({ hasFailed: true }),
+    }),
+    [cameraStore],
+  );
+
+  useEffect(() => {
+    if (isActive) return;
+    // Clearing the failure retries on return, when another app may have released the camera.
+    cameraStore.setState((state) => ({ ...turnOffTorch(state), hasFailed: false }));
+  }, [cameraStore, isActive]);
+
+  if (!isMounted) return null;
+  return (
+    <camera.View
+      ref={ref}
+      isActive={isActive}
+      facing={facing}
+      flashMode={flashMode}
+      zoom={zoom}
+      {...eventHandlers}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+
+import { useLocationAccess } from '@/location/use-location';
+import { useAppStore } from '@/store/app-store';
+import {
+  dismissLocationNotice,
+  resetLocationNotice,
+  useIsLocationNoticeDismissed,
+} from '@/store/dismissed-location-notice';
+
+export interface LocationNoticeState {
+  isOpen: boolean;
+  toggleNotice: () => void;
+}
+
+/**
+ * While access is restricted, the notice is open until the user dismisses it, also across launches.
+ * With full access, it opens only on request.
+ */
+export function useLocationNotice(): LocationNoticeState {
+  const store = useAppStore();
+  const access = useLocationAccess();
+  const isDismissed = useIsLocationNoticeDismissed(access);
+  const [isRequested, setIsRequested] = useState(false);
+
+  useEffect(() => {
+    if (access === 'granted') resetLocationNotice(store);
+  }, [access, store]);
+
+  if (access === null || access === 'granted') {
+    return { isOpen: isRequested, toggleNotice: () => setIsRequested(!isRequested) };
+  }
+  return isDismissed
+    ? { isOpen: false, toggleNotice: () => resetLocationNotice(store) }
+    : { isOpen: true, toggleNotice: () => dismissLocationNotice(store, access) };
+}

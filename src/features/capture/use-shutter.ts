@@ -1,0 +1,92 @@
+import { useNavigation, useRouter } from 'expo-router';
+import { useState, type RefObject } from 'react';
+
+import { getErrorCode, type AppErrorCode } from '@/core/app-error';
+import { useActivePreset, useEffectiveSettings, useStampOptions } from '@/entitlement/use-tier';
+import { useLocationService } from '@/location/use-location';
+import type { PhotoDetails } from '@/photo/photo-details';
+import type { SettledJob } from '@/photo/queue/save-job';
+import { useSaveQueue } from '@/photo/queue/use-save-queue';
+import type { CameraHandle } from '@/services/camera';
+import { getCurrentPhotoTime } from '@/services/clock';
+import { useServices } from '@/services/services';
+import { useAppStore } from '@/store/app-store';
+
+import { useCameraStore } from './camera/camera-context';
+import { isCameraAvailable } from './camera/camera-state';
+import { initializeSitePosition } from './wrong-site/site-position';
+
+interface Shutter {
+  /** Does nothing during an exposure. Never rejects. */
+  takePhoto: () => Promise<void>;
+  /** The reason that the last press gave no photo. */
+  errorCode: AppErrorCode | null;
+  dismissError: () => void;
+  /** The result of the last photo for which Preview did not open. */
+  settledJob: SettledJob | null;
+}
+
+export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
+  const { clock, haptics } = useServices();
+  const navigation = useNavigation();
+  const router = useRouter();
+  const store = useAppStore();
+  const cameraStore = useCameraStore();
+  const saveQueue = useSaveQueue();
+  const { captureLocation } = useLocationService();
+  const stampOptions = useStampOptions();
+  const activePreset = useActivePreset();
+  const { quality, isContinuousCaptureEnabled } = useEffectiveSettings();
+  const [errorCode, setErrorCode] = useState<AppErrorCode | null>(null);
+  const [settledJob, setSettledJob] = useState<SettledJob | null>(null);
+
+  async function showResult(jobId: string): Promise<void> {
+    // Preview must not interrupt a screen that the user opened during the exposure.
+    if (!isContinuousCaptureEnabled && navigation.isFocused()) {
+      router.navigate({ pathname: '/preview', params: { jobId } });
+      return;
+    }
+    const job = await saveQueue.waitForSaveJob(jobId);
+    if (job?.status === 'failed') haptics.playEffect('error');
+    setSettledJob(job);
+  }
+
+  async function takePhoto(): Promise<void> {
+    const camera = cameraRef.current;
+    const cameraState = cameraStore.getState();
+    if (camera === null || !isCameraAvailable(cameraState) || cameraState.isExposing) return;
+
+    // The stamp describes the instant of the press, so everything is read before the first await.
+    const takenAt = getCurrentPhotoTime(clock);
+    const shutterLocation = captureLocation();
+    const { location, lateLocation } = shutterLocation;
+    const details: PhotoDetails = {
+      origin: 'camera',
+      takenAt,
+      isDateEdited: false,
+      location,
+      stampOptions,
+      quality,
+      deviceOrientation: cameraState.orientation,
+    };
+    cameraStore.setState({ isExposing: true });
+    setErrorCode(null);
+    haptics.playEffect('shutter');
+
+    try {
+      const sourceUri = await camera.takePhoto();
+      const jobId = saveQueue.enqueueSaveJob({ sourceUri, details, lateLocation });
+      if (activePreset?.coordinates === null) {
+        void initializeSitePosition(store, activePreset.id, shutterLocation);
+      }
+      void showResult(jobId);
+    } catch (error) {
+      haptics.playEffect('error');
+      setErrorCode(getErrorCode(error));
+    } finally {
+      cameraStore.setState({ isExposing: false });
+    }
+  }
+
+  return { takePhoto, errorCode, dismissError: () => setErrorCode(null), settledJob };
+}
