@@ -5,12 +5,16 @@ import type { FakePhoneState } from '@dev/fake-phone';
 /** The first page load waits for Metro to bundle the app. */
 const BUNDLING_TIMEOUT_MS = 400_000;
 
+/** Chromium logs this about its own compositing when it runs WebGL without a GPU. */
+const SOFTWARE_WEBGL_MESSAGE = /GL Driver Message .*GPU stall due to ReadPixels/;
+
 /** Fails a test if its page throws, or logs an error or a warning. */
 export const test = base.extend({
   page: async ({ page }, runTest) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
+      if (SOFTWARE_WEBGL_MESSAGE.test(message.text())) return;
       if (['error', 'warning'].includes(message.type())) problems.push(message.text());
     });
     // Without Metro's sockets, an edit during the run does not reload the page.
