@@ -66,7 +66,11 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
         <Animated.View
           style={[
             styles.sheet,
-            { backgroundColor: palette.sheet, paddingBottom: insets.bottom },
+            {
+              backgroundColor: palette.sheet,
+              borderColor: palette.divider,
+              paddingBottom: insets.bottom,
+            },
             dragStyle,
           ]}
         >
@@ -127,7 +131,12 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end' },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
   handle: {
     width: 36,
     height: 5,

@@ -28,7 +28,7 @@ export const licensesMessages = defineMessages({
       'このパッケージのライセンスは{{license}}です。個別のライセンス文書はありません。',
   },
   'zh-Hans': {
-    title: '许可信息',
+    title: '许可',
     data: '地址数据',
     dataFootnote:
       '我们对这些数据进行了筛选、合并和简化。由此生成的数据库按 Open Database License 1.0 提供。',
