@@ -53,7 +53,7 @@ export function UnsavedScreen(): ReactNode {
         <ConfirmDialog
           title={t('unsaved.discardTitle')}
           body={t('unsaved.discardBody')}
-          confirmLabel={t('unsaved.discardPhoto')}
+          confirmLabel={t('common.discard')}
           onConfirm={() => {
             setDiscardJobId(null);
             actions.discardPhoto(jobToDiscard);
