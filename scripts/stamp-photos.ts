@@ -1,34 +1,28 @@
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createNodePhotoServices } from '@dev/node/create-node-photo-services';
-
-import { type AppErrorCode, getErrorCode } from '@/core/app-error';
-import type { GeoPosition, LocationResult } from '@/core/location';
-import type { PhotoTime } from '@/core/photo-time';
+import type { AppErrorCode } from '@/core/app-error';
+import { isUndated, type BatchSettings } from '@/features/retro-stamp/batch-photo';
+import type { BatchState } from '@/features/retro-stamp/batch-state';
 import { createGazetteer } from '@/location/gazetteer/gazetteer';
 import { inspectPhoto, type PhotoInfo } from '@/photo/inspect-photo';
 import { formatUtcOffset } from '@/photo/metadata/utc-offset';
-import type { PhotoDetails } from '@/photo/photo-details';
-import { stampPhoto } from '@/photo/stamp-photo';
-import { DEFAULT_STAMP_STYLE, type StampOptions } from '@/stamp/stamp-options';
+import { DEFAULT_STAMP_STYLE } from '@/stamp/stamp-options';
+import type { ExportedFile } from '@dev/exported-file';
+import { createNodeStampBatch } from '@dev/node/create-node-stamp-batch';
 
 const USAGE = 'Usage: npm run -s stamp:photos -- <input_directory> <output_directory>';
 const NON_IMAGE_FILE_NAME = /^\.|\.(json|jsonl|md|txt|csv|xmp)$/i;
-const UNDATED_TIME: PhotoTime = {
-  local: '2000-01-01T00:00:00',
-  millisecond: 0,
-  utcOffsetMinutes: null,
-};
-const STAMP_OPTIONS: StampOptions = {
-  ...DEFAULT_STAMP_STYLE,
-  format: 'dateAddressGps',
-  use24h: true,
-  language: 'en',
-  siteName: null,
-  addressOverride: null,
-  customLine: null,
-  hasWatermark: false,
+const UNDATED_DATE_TIME = '2000-01-01T00:00:00';
+const SETTINGS: BatchSettings = {
+  stampOptions: {
+    ...DEFAULT_STAMP_STYLE,
+    format: 'dateAddressGps',
+    use24h: true,
+    language: 'en',
+    hasWatermark: false,
+  },
+  quality: 'high',
 };
 
 interface PhotoResult {
@@ -42,44 +36,51 @@ interface PhotoResult {
 
 const gazetteer = createGazetteer();
 
-async function resolveLocation(position: GeoPosition | null): Promise<LocationResult> {
-  if (position === null) return { status: 'noFix' };
-  const { address } = await gazetteer.reverse(position.lat, position.lon, STAMP_OPTIONS.language);
-  return address === null
-    ? { status: 'geocodeFailed', position }
-    : { status: 'fix', position, address };
+/** Resolves with null for an unreadable file. The batch reports the cause. */
+function readPhotoInfo({ fileName, bytes }: ExportedFile): Promise<PhotoInfo | null> {
+  const reader = {
+    getByteCount: () => bytes.length,
+    readBytes: () => Promise.resolve(new Uint8Array(bytes)),
+  };
+  return inspectPhoto(reader, fileName).catch(() => null);
 }
 
-async function createDetails({ takenAt, position }: PhotoInfo): Promise<PhotoDetails> {
-  return {
-    origin: 'import',
-    takenAt: takenAt ?? UNDATED_TIME,
-    isDateEdited: takenAt === null,
-    location: await resolveLocation(position),
-    stampOptions: STAMP_OPTIONS,
-    quality: 'high',
-    deviceOrientation: 0,
-  };
+function findErrorCode({ activity, loadFailures }: BatchState): AppErrorCode | null {
+  const [failure] = activity.status === 'finished' ? activity.result.failures : loadFailures;
+  return failure?.errorCode ?? null;
+}
+
+/** Takes the steps of a user of the Stamp photos screen. Resolves with null on success. */
+async function writeStampedPhoto(
+  file: ExportedFile,
+  outputPath: string,
+): Promise<AppErrorCode | null> {
+  const { batch, services, close } = await createNodeStampBatch({
+    settings: SETTINGS,
+    gazetteer,
+    selectFiles: () => Promise.resolve([file]),
+  });
+  await batch.addPhotos('files');
+  if (batch.state.getState().photos.some(isUndated)) {
+    batch.editPhotos('all', { localDateTime: UNDATED_DATE_TIME });
+  }
+  await batch.savePhotos();
+  await close();
+
+  const [savedPhoto] = services.photoLibrary.photos.getState();
+  if (savedPhoto !== undefined) await writeFile(outputPath, savedPhoto.bytes);
+  return findErrorCode(batch.state.getState());
 }
 
 async function stampFile(inputPath: string, outputDirectory: string): Promise<PhotoResult> {
   const fileName = path.basename(inputPath);
-  const services = await createNodePhotoServices();
-  const uri = services.files.getUri('sources', fileName);
-  let info: PhotoInfo | null = null;
-  let errorCode: AppErrorCode | null = null;
-  try {
-    await services.files.writeBytes(uri, await readFile(inputPath));
-    info = await inspectPhoto(services.files, uri);
-    // Only a phone decodes HEIC and AVIF.
-    if (info.format !== 'heic' && info.format !== 'avif') {
-      const { bytes } = await stampPhoto(services, uri, await createDetails(info));
-      await writeFile(path.join(outputDirectory, `${fileName}.jpg`), bytes);
-    }
-  } catch (error) {
-    errorCode = getErrorCode(error);
-    console.error(`${fileName}: ${String(error)}`);
-  }
+  const file = { fileName, bytes: new Uint8Array(await readFile(inputPath)) };
+  const info = await readPhotoInfo(file);
+  // Only a phone decodes HEIC and AVIF.
+  const isDecodable = info?.format !== 'heic' && info?.format !== 'avif';
+  const outputPath = path.join(outputDirectory, `${fileName}.jpg`);
+  const errorCode = isDecodable ? await writeStampedPhoto(file, outputPath) : null;
+  if (errorCode !== null) console.error(`${fileName}: errorCode=${errorCode}`);
   return {
     fileName,
     takenAtLocal: info?.takenAt?.local ?? null,
