@@ -8,6 +8,7 @@ import type { Size } from '@/core/geometry';
 import type { SaveJob } from '@/photo/queue/save-job';
 import { createStamp, getStampLines } from '@/stamp/create-stamp';
 
+import { shouldDecodeAtFullSize } from './decode-policy';
 import { JobImage } from './job-image';
 
 /** About one pixel of a 12 MP photo for each screen pixel. A double tap zooms to this scale. */
@@ -15,8 +16,9 @@ const MAX_ZOOM_SCALE = 3;
 
 function describePhoto({ output, details }: SaveJob, t: TFunction): string {
   if (!output?.isStamped) return t('preview.unstampedPhoto');
-  const stamp = details && createStamp(details.stampOptions, details.takenAt, details.location);
-  return t('preview.stampedPhoto', { stampText: stamp ? getStampLines(stamp).join(', ') : '' });
+  if (details === null) return t('unsaved.recoveredTitle');
+  const stamp = createStamp(details.stampOptions, details.takenAt, details.location);
+  return t('preview.stampedPhoto', { stampText: getStampLines(stamp).join(', ') });
 }
 
 /** Fills its parent. It shows the camera's file until the output exists. */
@@ -50,8 +52,7 @@ export function ZoomablePhoto({ job }: { job: SaveJob }): ReactNode {
         <JobImage
           job={job}
           contentFit="contain"
-          // Zooming needs every pixel, but a second full-size bitmap must not exist during the render.
-          allowDownscaling={output === null}
+          allowDownscaling={!shouldDecodeAtFullSize(output)}
           style={[{ width, height }, isAwaitingOutput && styles.dimmed]}
         />
       </ResumableZoom>
