@@ -86,7 +86,7 @@ defineScreenshots([
     url: FREE_URL,
     prepare: async (page, t) => {
       await takeSavedPhoto(page, t);
-      await page.mouse.dblclick(260, 610, { delay: 30 });
+      await page.mouse.dblclick(385, 620, { delay: 30 });
     },
   },
   { name: 'preview-degraded', url: '/?position=none', prepare: takeSavedPhoto },

@@ -9,7 +9,7 @@ import { Text } from '@/ui/text';
 import { RADIUS, SPACING, usePalette } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-import { AdIllustration } from './ad-illustration';
+import { FittedSquare } from './fitted-square';
 import { useHouseAd } from './house-ads';
 
 interface HouseInterstitialProps {
@@ -29,7 +29,7 @@ export function HouseInterstitial({ onFinish }: HouseInterstitialProps): ReactNo
         <View style={[styles.label, { backgroundColor: palette.surface }]}>
           <Text variant="captionStrong">{t('ads.label')}</Text>
         </View>
-        <AdIllustration ad={ad} />
+        <FittedSquare>{ad.illustration}</FittedSquare>
         <View style={styles.texts}>
           <Text variant="title" role="heading">
             {title}

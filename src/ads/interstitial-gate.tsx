@@ -22,6 +22,9 @@ interface InterstitialGateProps {
 /**
  * Shows a due interstitial when the route is left by a button, a swipe or Android Back. The ad
  * replaces the route's content, so Capture stays covered and its camera stopped until the ad closes.
+ *
+ * The route must keep iOS's default swipe, which react-native-screens cancels as it begins. With
+ * `fullScreenGestureEnabled` or `animationMatchesGesture`, the swipe would reveal Capture first.
  */
 export function InterstitialGate({ isPhotoSaved, children }: InterstitialGateProps): ReactNode {
   const { ads } = useServices();

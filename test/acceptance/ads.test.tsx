@@ -9,6 +9,7 @@ import {
   PLACEHOLDER_INTERSTITIAL_TEXT,
 } from '@dev/ad-fake';
 import { PAYMENT_SHEET_DURATION_MS } from '@dev/purchase-fake';
+import { installAndroidBack } from '@test/android-back';
 import { launchApp } from '@test/launch-app';
 import { delayRenders, RENDER_DELAY_MS } from '@test/save-faults';
 import { advanceTime, pressButton } from '@test/user-actions';
@@ -31,6 +32,8 @@ async function runNavigation(navigate: () => void) {
   act(navigate);
   await advanceTime(0);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('acceptance check 7: full-screen ad cadence', () => {
   it('shows the fifth photo on Preview first', async () => {
@@ -79,23 +82,32 @@ describe('full-screen ad', () => {
     expect(savedCountsWithAd).toEqual([5, 10]);
   });
 
-  it.each([
-    ['the GO_BACK action of Android Back', () => router.back()],
-    ['the POP action of a swipe', () => router.dismiss()],
-  ])('appears after %s', async (_description, leavePreview) => {
+  it('appears after a swipe', async () => {
     await launchApp({ savedCount: 4 });
     await pressButton('Shutter');
 
-    await runNavigation(leavePreview);
+    // The native stack reports a prevented swipe with this POP action.
+    await runNavigation(() => router.dismiss());
+
+    expect(queryInterstitial()).toBeOnTheScreen();
+  });
+
+  it('appears after Android Back', async () => {
+    const pressAndroidBack = installAndroidBack();
+    await launchApp({ savedCount: 4 });
+    await pressButton('Shutter');
+
+    await pressAndroidBack();
 
     expect(queryInterstitial()).toBeOnTheScreen();
   });
 
   it('closes on Android Back', async () => {
+    const pressAndroidBack = installAndroidBack();
     await launchApp({ savedCount: 4 });
     await takePhotoAndLeavePreview();
 
-    await runNavigation(() => router.back());
+    await pressAndroidBack();
 
     expect(screen).toHavePathname('/');
   });

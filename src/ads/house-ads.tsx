@@ -1,7 +1,6 @@
 import type { ImageProps } from 'expo-image';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import type { StampOptions } from '@/stamp/stamp-options';
 import { useAppStore } from '@/store/app-store';
 import { getSavedCount } from '@/store/saved-count';
 import logoImage from '@assets/images/logo.png';
@@ -9,14 +8,15 @@ import roofImage from '@assets/images/roof.jpg';
 import skylineImage from '@assets/images/skyline.jpg';
 import streetImage from '@assets/images/street.jpg';
 
-export interface HouseAd {
+import { PhotoPair } from './photo-pair';
+import { ReportPage } from './report-page';
+
+interface HouseAd {
   /** Selects the texts `ads.<id>.title` and `ads.<id>.body`. */
   id: 'noAds' | 'retroStamp' | 'stampStyle' | 'report';
   bannerImage: ImageProps['source'];
-  backImage: ImageProps['source'];
-  frontImage: ImageProps['source'];
-  /** The stamp on `frontImage`, where it differs from the sample stamp. */
-  stampOptions: Partial<StampOptions>;
+  /** Fills a square. */
+  illustration: ReactNode;
 }
 
 /** The count must not be a multiple of the interstitial interval, or some would never be shown. */
@@ -24,30 +24,34 @@ const HOUSE_ADS: [HouseAd, ...HouseAd[]] = [
   {
     id: 'noAds',
     bannerImage: logoImage,
-    backImage: streetImage,
-    frontImage: roofImage,
-    stampOptions: {},
+    illustration: <PhotoPair backImage={streetImage} frontImage={skylineImage} />,
   },
   {
     id: 'retroStamp',
     bannerImage: streetImage,
-    backImage: streetImage,
-    frontImage: streetImage,
-    stampOptions: { siteName: null },
+    illustration: (
+      <PhotoPair
+        backImage={streetImage}
+        frontImage={streetImage}
+        stampOptions={{ siteName: null }}
+      />
+    ),
   },
   {
     id: 'stampStyle',
     bannerImage: skylineImage,
-    backImage: roofImage,
-    frontImage: skylineImage,
-    stampOptions: { format: 'dateAddressGps', position: 'bl', color: 'yellow' },
+    illustration: (
+      <PhotoPair
+        backImage={skylineImage}
+        frontImage={streetImage}
+        stampOptions={{ format: 'dateAddressGps', position: 'bl', color: 'yellow' }}
+      />
+    ),
   },
   {
     id: 'report',
     bannerImage: roofImage,
-    backImage: skylineImage,
-    frontImage: streetImage,
-    stampOptions: {},
+    illustration: <ReportPage images={[streetImage, roofImage, skylineImage]} />,
   },
 ];
 
