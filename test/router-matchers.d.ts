@@ -1,6 +1,7 @@
-// expo-router/testing-library registers this matcher without declaring its type.
+// expo-router/testing-library registers these matchers without declaring their types.
 declare namespace jest {
   interface Matchers<R> {
     toHavePathname: (pathname: string) => R;
+    toHavePathnameWithParams: (url: string) => R;
   }
 }

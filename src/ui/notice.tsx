@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { IconButton } from './icon-button';
 import { Text } from './text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, usePalette, type ColorName } from './theme';
 import { Touchable } from './touchable';
@@ -19,6 +20,8 @@ interface NoticeProps {
   body?: string;
   /** The first action is emphasized. */
   actions?: NoticeAction[];
+  /** Shown as a close button in the top corner. */
+  closeAction?: NoticeAction;
 }
 
 /** An inline card that explains a state. Screen readers announce it when it appears. */
@@ -28,6 +31,7 @@ export function Notice({
   title,
   body,
   actions = [],
+  closeAction,
 }: NoticeProps): ReactNode {
   const palette = usePalette();
   useAnnouncement(body === undefined ? title : `${title}\n${body}`);
@@ -53,6 +57,11 @@ export function Notice({
           </View>
         )}
       </View>
+      {closeAction && (
+        <View style={styles.close}>
+          <IconButton icon="close" color="muted" {...closeAction} />
+        </View>
+      )}
     </View>
   );
 }
@@ -60,6 +69,7 @@ export function Notice({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
   content: { flex: 1, gap: 2 },
+  close: { margin: -SPACING.md },
   // The negative margins align the labels with the text while each keeps a full-size target.
   actions: {
     flexDirection: 'row',
