@@ -140,10 +140,10 @@ describe('sharing', () => {
 describe('pdfPrinter', () => {
   const A4_SIZE_PT = { width: 595, height: 842 };
 
-  it('prints at the given page size', async () => {
+  it('prints at the given page size, whatever the system text size', async () => {
     jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri: 'file:///a.pdf', numberOfPages: 1 });
     expect(await pdfPrinter.printToPdf('<p>', A4_SIZE_PT)).toBe('file:///a.pdf');
-    expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', ...A4_SIZE_PT });
+    expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', ...A4_SIZE_PT, textZoom: 100 });
   });
 
   it('rejects when printing fails', async () => {
