@@ -17,7 +17,7 @@ export function getPurchaseMessageKey(
 ): PurchaseMessageKey | null {
   if (state.isBillingUnavailable) return 'errors.billingUnavailable';
   if (!canUpgrade) return lastOutcome === 'restored' ? 'plus.restored' : null;
-  if (state.isPaymentPending) return 'plus.pending';
   if (lastOutcome === 'declined') return 'errors.purchaseFailed';
+  if (state.isPaymentPending) return 'plus.pending';
   return lastOutcome === 'nothingToRestore' ? 'plus.nothingToRestore' : null;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { Text } from './text';
@@ -7,7 +7,7 @@ import { Touchable } from './touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
-  description?: string;
+  description?: string | ReactElement;
   titleColor?: ColorName;
   descriptionColor?: ColorName;
   isTitleStrong?: boolean;
@@ -37,11 +37,15 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
-  const contentStyle = [styles.content, control !== undefined && styles.contentBeforeControl];
+  const contentStyle = [
+    styles.content,
+    canControlWrap ? styles.wrappingContent : styles.fill,
+    control !== undefined && styles.contentBeforeControl,
+  ];
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={canControlWrap ? styles.wrappingTexts : styles.fill}>
         <Text
           variant={isTitleStrong ? 'bodyStrong' : 'body'}
           color={titleColor}
@@ -77,10 +81,11 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  // `flex: 1` would set a flex basis of 0, and the row would never wrap.
+  // Yoga gives a sole child that both grows and shrinks a flex basis of 0, and then never wraps.
+  wrappingContent: { flexGrow: 1, maxWidth: '100%' },
+  wrappingTexts: { flexShrink: 1 },
+  fill: { flex: 1 },
   content: {
-    flexGrow: 1,
-    flexShrink: 1,
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,6 +94,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   contentBeforeControl: { paddingRight: SPACING.xs },
-  texts: { flexGrow: 1, flexShrink: 1 },
   control: { paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
 });

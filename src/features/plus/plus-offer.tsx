@@ -55,6 +55,8 @@ export function PlusOffer(): ReactNode {
       </View>
       <ScrollView
         bounces={false}
+        indicatorStyle="white"
+        persistentScrollbar
         scrollEventThrottle={16}
         onScroll={(event) => setIsBarOpaque(event.nativeEvent.contentOffset.y > OPAQUE_BAR_OFFSET)}
         style={styles.scrollView}

@@ -22,6 +22,7 @@ function useOpenNextRoute(): () => void {
   const routeName = NEXT_ROUTE_NAMES.find((name) => name === next);
   if (routeName === undefined) return goBack;
   return () => {
+    // The focus check ignores a second tap. On iOS, a push would open the route as another modal.
     if (navigation.isFocused()) router.replace(`/${routeName}`);
   };
 }

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useCapabilities, useEffectiveSettings } from '@/entitlement/use-tier';
 import { useServices } from '@/services/services';
+import { VENDOR_NAMES } from '@/services/system';
 import { ListSection } from '@/ui/list-section';
 import { SwitchRow } from '@/ui/switch-row';
 
 import { LockedRow } from './locked-row';
 import { useChangeSettings } from './use-change-settings';
-
-const VENDOR_NAMES = { apple: 'Apple', google: 'Google' } as const;
 
 export function CameraSection(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
+import { AdBanner } from '@/ads/ad-banner';
 import { APP_NAMES } from '@/core/language';
+import { useCapabilities } from '@/entitlement/use-tier';
 import { useLocale } from '@/services/locale-context';
 import { useServices } from '@/services/services';
-import { Screen, ScrollContent } from '@/ui/screen';
+import { Footer, Screen, ScrollContent } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme';
@@ -23,6 +26,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useLocale();
   const { system } = useServices();
+  const { hasAds } = useCapabilities();
 
   return (
     <Screen>
@@ -40,6 +44,14 @@ export function SettingsScreen(): ReactNode {
           {`${APP_NAMES[language]}\n${t('settings.version', { version: system.appVersion })}`}
         </Text>
       </ScrollContent>
+      {hasAds && (
+        <>
+          <Divider />
+          <Footer>
+            <AdBanner />
+          </Footer>
+        </>
+      )}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export const plusMessages = defineMessages({
     },
     unlocked: {
       title: 'Plus unlocked',
-      body: 'Thank you! Every feature is ready to use, with no ads and no watermark on new photos.',
+      body: 'Thank you! Every feature is ready to use, without ads or a watermark.',
     },
     owned: {
       title: 'You have Plus',

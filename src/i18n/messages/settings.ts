@@ -22,7 +22,7 @@ export const settingsMessages = defineMessages({
     colors: { white: 'White', black: 'Black', yellow: 'Yellow' },
     dateFormat: 'Date format',
     dateFormat24h: '24-hour',
-    dateFormatLocale: 'Language default',
+    dateFormatLocale: '12-hour',
     quality: 'Photo quality',
     qualities: { high: 'High', standard: 'Standard', light: 'Light' },
     qualityDescriptions: {
@@ -64,7 +64,7 @@ export const settingsMessages = defineMessages({
     colors: { white: '白', black: '黒', yellow: '黄色' },
     dateFormat: '日時の表記',
     dateFormat24h: '24時間表記',
-    dateFormatLocale: '年月日・午前／午後',
+    dateFormatLocale: '12時間表記',
     quality: '画質',
     qualities: { high: '高画質', standard: '標準', light: '軽量' },
     qualityDescriptions: {
@@ -105,7 +105,7 @@ export const settingsMessages = defineMessages({
     colors: { white: '白色', black: '黑色', yellow: '黄色' },
     dateFormat: '日期格式',
     dateFormat24h: '24 小时制',
-    dateFormatLocale: '年月日，上午/下午',
+    dateFormatLocale: '12 小时制',
     quality: '照片画质',
     qualities: { high: '高清', standard: '标准', light: '轻量' },
     qualityDescriptions: {
@@ -146,7 +146,7 @@ export const settingsMessages = defineMessages({
     colors: { white: '흰색', black: '검은색', yellow: '노란색' },
     dateFormat: '날짜 형식',
     dateFormat24h: '24시간제',
-    dateFormatLocale: '연월일, 오전/오후',
+    dateFormatLocale: '12시간제',
     quality: '사진 화질',
     qualities: { high: '고화질', standard: '표준', light: '저용량' },
     qualityDescriptions: {
