@@ -13,12 +13,14 @@ import { MIN_SHUTTER_BAR_HEIGHT, SITE_BAR_HEIGHT } from './controls/control-layo
 import { ShutterBar } from './controls/shutter-bar';
 import { SiteBar } from './controls/site-bar';
 import { TopBar } from './controls/top-bar';
-import { CaptureNotice } from './notices/capture-notice';
+import { ExposureErrorNotice } from './notices/exposure-error-notice';
+import { LocationNotice } from './notices/location-notice';
 import { SaveResultToast } from './notices/save-result-toast';
 import { UnsavedPhotosButton } from './notices/unsaved-photos-button';
 import { useLocationNotice } from './notices/use-location-notice';
 import { useIsCaptureVisible } from './use-is-capture-visible';
 import { useShutter } from './use-shutter';
+import { WrongSitePrompt } from './wrong-site/wrong-site-prompt';
 
 export function CaptureScreen(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -47,11 +49,12 @@ export function CaptureScreen(): ReactNode {
       <View style={styles.fill} onLayout={({ nativeEvent }) => setBodySize(nativeEvent.layout)}>
         <Viewfinder cameraRef={cameraRef} size={viewfinderSize} isVisible={isVisible}>
           <UnsavedPhotosButton />
-          <CaptureNotice
-            errorCode={errorCode}
-            onDismissError={dismissError}
-            locationNotice={locationNotice}
-          />
+          {errorCode !== null && <ExposureErrorNotice code={errorCode} onDismiss={dismissError} />}
+          {locationNotice.isOpen ? (
+            <LocationNotice onDismiss={locationNotice.toggleNotice} />
+          ) : (
+            <WrongSitePrompt />
+          )}
           {settledJob !== null && <SaveResultToast key={settledJob.id} job={settledJob} />}
         </Viewfinder>
         <SiteBar />

@@ -9,6 +9,7 @@ import { SPACING } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { useCameraStore } from './camera-context';
+import { clearFailure } from './camera-state';
 
 export function CameraFailure(): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function CameraFailure(): ReactNode {
       </Text>
       <Button
         label={t('common.retry')}
-        onPress={() => cameraStore.setState({ hasFailed: false, isReady: false })}
+        onPress={() => cameraStore.setState(clearFailure)}
         style={styles.button}
       />
     </ScrollView>

@@ -38,6 +38,11 @@ export function isCameraAvailable({ isReady, hasFailed }: CameraState): boolean 
   return isReady && !hasFailed;
 }
 
+/** Remounts a failed camera view, which then reports its readiness again. */
+export function clearFailure({ hasFailed }: CameraState): CameraUpdate {
+  return hasFailed ? { hasFailed: false, isReady: false } : {};
+}
+
 export function cycleFlashMode({ facing, flashMode }: CameraState): CameraUpdate {
   const modes = FLASH_MODES[facing];
   return { flashMode: modes[modes.indexOf(flashMode) + 1] ?? 'off' };

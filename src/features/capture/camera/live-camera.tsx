@@ -6,7 +6,7 @@ import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/services/services';
 
 import { useCameraStore } from './camera-context';
-import { applyOrientation, turnOffTorch } from './camera-state';
+import { applyOrientation, clearFailure, turnOffTorch } from './camera-state';
 
 interface LiveCameraProps {
   ref: Ref<CameraHandle>;
@@ -34,8 +34,9 @@ export function LiveCamera({ ref, isVisible }: LiveCameraProps): ReactNode {
 
   useEffect(() => {
     if (isActive) return;
-    // Clearing the failure retries on return, when another app may have released the camera.
-    cameraStore.setState((state) => ({ ...turnOffTorch(state), hasFailed: false }));
+    cameraStore.setState(turnOffTorch);
+    // By the time the user returns, another app may have released the camera.
+    return () => cameraStore.setState(clearFailure);
   }, [cameraStore, isActive]);
 
   if (!isMounted) return null;

@@ -5,7 +5,7 @@
 export const ZOOM_STEPS = [0.2, 0.3, 0.4];
 
 /** The pinch scale that spans the whole zoom range. */
-const FULL_RANGE_PINCH_SCALE = 40;
+const FULL_RANGE_PINCH_SCALE = 20;
 
 /** Returns 0 after the last step. */
 export function getNextZoomStep(zoom: number): number {
@@ -14,5 +14,7 @@ export function getNextZoomStep(zoom: number): number {
 
 export function scaleZoom(zoom: number, pinchScale: number): number {
   const zoomChange = Math.log(pinchScale) / Math.log(FULL_RANGE_PINCH_SCALE);
+  // Two touches at the same point give a pinchScale of 0, and the next one is infinite or NaN.
+  if (!Number.isFinite(zoomChange)) return zoom;
   return Math.min(1, Math.max(0, zoom + zoomChange));
 }

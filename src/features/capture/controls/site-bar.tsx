@@ -29,9 +29,8 @@ function SiteChip(): ReactNode {
       <Icon name={preset === null ? 'map-marker-outline' : 'map-marker'} size={22} color="accent" />
       <Text
         variant="bodyStrong"
-        numberOfLines={1}
         // Names of neighboring sites often differ only at the end, as in "Tower A" and "Tower B".
-        ellipsizeMode="middle"
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.name}
       >
@@ -79,5 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
   },
-  name: { flex: 1 },
+  name: { flex: 1, lineHeight: 18 },
 });

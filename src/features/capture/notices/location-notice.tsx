@@ -30,7 +30,8 @@ export function LocationNotice({ onDismiss }: { onDismiss: () => void }): ReactN
       iconColor={status === 'fix' ? 'success' : 'accent'}
       title={t(`location.${status}.title`)}
       body={t(`location.${status}.body`)}
-      actions={action === undefined ? [dismissAction] : [action, dismissAction]}
+      actions={action === undefined ? [] : [action, dismissAction]}
+      closeAction={action === undefined ? dismissAction : undefined}
     />
   );
 }

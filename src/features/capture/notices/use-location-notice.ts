@@ -8,7 +8,7 @@ import {
   useIsLocationNoticeDismissed,
 } from '@/store/dismissed-location-notice';
 
-export interface LocationNoticeState {
+interface LocationNoticeState {
   isOpen: boolean;
   toggleNotice: () => void;
 }

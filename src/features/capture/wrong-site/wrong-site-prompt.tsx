@@ -15,7 +15,6 @@ export function WrongSitePrompt(): ReactNode {
   const actions: NoticeAction[] = [
     { label: t('capture.wrongSite.selectNone'), onPress: () => selectPreset(null) },
     { label: t('capture.wrongSite.moveSite'), onPress: moveSiteHere },
-    { label: t('capture.wrongSite.notNow'), onPress: () => selectPreset(activePreset.id) },
   ];
   if (nearbyPreset !== null) {
     actions.unshift({
@@ -30,6 +29,10 @@ export function WrongSitePrompt(): ReactNode {
       title={t('capture.wrongSite.title', { name: activePreset.name })}
       body={t('capture.wrongSite.body', { distanceM: SITE_RADIUS_M })}
       actions={actions}
+      closeAction={{
+        label: t('capture.wrongSite.notNow'),
+        onPress: () => selectPreset(activePreset.id),
+      }}
     />
   );
 }
