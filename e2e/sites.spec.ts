@@ -8,8 +8,8 @@ async function openSiteForm(page: Page) {
   return page.getByRole('textbox', { name: 'Site name' });
 }
 
-/** Types `reading` one character at a time in an input method, and then converts it to `text`. */
-async function composeText(page: Page, reading: string, text: string) {
+/** Types `reading` one character at a time in an input method, and leaves it uncommitted. */
+async function composeText(page: Page, reading: string) {
   const devTools = await page.context().newCDPSession(page);
   for (let length = 1; length <= reading.length; length++) {
     await devTools.send('Input.imeSetComposition', {
@@ -18,7 +18,6 @@ async function composeText(page: Page, reading: string, text: string) {
       selectionEnd: length,
     });
   }
-  await devTools.send('Input.insertText', { text });
 }
 
 async function swipeSheetDown(page: Page, title: string) {
@@ -37,7 +36,9 @@ test('accepts a composition whose reading exceeds the limit until it is converte
   const nameField = await openSiteForm(page);
   await nameField.fill(prefix);
 
-  await composeText(page, 'しんちくこうじ', '新築工事');
+  await composeText(page, 'しんちくこうじ');
+  await page.getByText('43/40').waitFor();
+  await page.keyboard.insertText('新築工事');
   await pressButton(page, 'Save site');
 
   await expect(
@@ -45,11 +46,11 @@ test('accepts a composition whose reading exceeds the limit until it is converte
   ).toBeVisible();
 });
 
-test('finds one of 500 sites through an input method', async ({ page }) => {
+test('finds one of 500 sites while the query is still being composed', async ({ page }) => {
   await openApp(page, '/sites?store=owned&siteCount=500');
   await page.getByRole('searchbox').click();
 
-  await composeText(page, 'まるのうち', '丸の内');
+  await composeText(page, 'たわー');
 
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/丸の内タワー/]);
 });

@@ -50,10 +50,12 @@ it('removes a recent line from the list', async () => {
   await launchSheet();
   await submitLine('Befroe');
   await pressButton('Custom line');
+  await submitLine('Before');
+  await pressButton('Custom line');
 
   await pressButton('Remove “Befroe” from recent lines');
 
-  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.getByRole('radio')).toHaveTextContent(/^Before/);
 });
 
 it('removes the line with Clear and Done', async () => {

@@ -26,12 +26,15 @@ export function RecentLines({ lines, activeLine, onSelect }: RecentLinesProps): 
           isTitleStrong={line === activeLine}
           onPress={() => onSelect(line)}
           control={
-            <IconButton
-              icon="trash-can-outline"
-              color="muted"
-              label={t('customLine.removeRecent', { line })}
-              onPress={() => removeRecentCustomLine(store, line)}
-            />
+            // On the active line, the button would seem to remove it from the stamp.
+            line === activeLine ? undefined : (
+              <IconButton
+                icon="trash-can-outline"
+                color="muted"
+                label={t('customLine.removeRecent', { line })}
+                onPress={() => removeRecentCustomLine(store, line)}
+              />
+            )
           }
         />
       ))}

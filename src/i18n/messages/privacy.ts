@@ -7,7 +7,7 @@ export const privacyMessages = defineMessages({
     summaryBody: 'The app has no account, no server, no analytics and no tracking.',
     topics: {
       metadata: {
-        title: 'Saved photos carry your GPS position',
+        title: 'Saved photos carry GPS',
         body: 'When your position is known, it is written into the photo’s metadata, whatever the stamp format. So are the date, the stamp’s text and the camera model. Anyone you send the file to can read them. To shoot without a position, turn off location for this app in your phone’s settings.',
       },
       location: {
