@@ -12,7 +12,7 @@ import { Button } from '@/ui/button';
 import { LineField } from '@/ui/line-field';
 import { Footer } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { RADIUS, SPACING, usePalette } from '@/ui/theme';
+import { SPACING } from '@/ui/theme';
 
 import { REPORT_TEXT_LIMITS, type ReportEntry } from './document/report';
 
@@ -33,7 +33,6 @@ interface CaptionSheetProps {
 export function CaptionSheet(props: CaptionSheetProps): ReactNode {
   const { title, entry, nextEntry, onSave, onShowNext, onClose } = props;
   const { t } = useTranslation();
-  const palette = usePalette();
   const { files } = useServices();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(captionFormSchema),
@@ -58,7 +57,7 @@ export function CaptionSheet(props: CaptionSheetProps): ReactNode {
         source={files.getImageSource(entry.imageUri)}
         cachePolicy="none"
         contentFit="contain"
-        style={[styles.photo, { backgroundColor: palette.raised }]}
+        style={styles.photo}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.field}>
         <LineField
@@ -97,7 +96,7 @@ export function CaptionSheet(props: CaptionSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   // Above the keyboard, the photo gives up its height before the field has to scroll.
-  photo: { height: 260, flexShrink: 1000, marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
+  photo: { height: 260, flexShrink: 1000, marginHorizontal: SPACING.lg },
   field: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   buttons: { flexDirection: 'row', gap: SPACING.md },
   button: { flex: 1 },

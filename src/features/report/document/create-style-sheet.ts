@@ -68,7 +68,7 @@ export function createStyleSheet(layout: PageLayout): string {
   img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
   .text { flex: none; width: ${textSizePt.width}pt; }
   h2 { font-size: ${CAPTION_SIZE_EM}em; padding-bottom: ${ROW_PADDING_EM}em; }
-  h2 span { margin-right: 0.3em; }
+  h2 span { display: inline-block; margin-right: 0.3em; }
   dl div, .labels { padding: ${ROW_PADDING_EM}em 0; }
   dl div { display: flex; border-bottom: 0.75pt solid #e3e3df; }
   dt { flex: none; width: ${FIELD_NAME_WIDTH_EM}em; }

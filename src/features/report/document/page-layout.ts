@@ -16,11 +16,14 @@ const FOOTER_HEIGHT_PT = 44;
 /** The regions for which Unicode CLDR lists US Letter. */
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-/** The ratios are the largest fractions of an entry that its text may take. */
+/** Text below a photo gets a smaller font before it takes more than this fraction of its entry. */
+const TEXT_BELOW_HEIGHT_RATIO = 0.4;
+
+/** A photo is centered in a frame. Without an aspect ratio, the frame fills the space above the text. */
 const GRIDS = {
-  2: { columnCount: 1, textWidthRatio: 0.34, textHeightRatio: 1, maxFontSizePt: 9 },
-  3: { columnCount: 1, textWidthRatio: 0.41, textHeightRatio: 1, maxFontSizePt: 9 },
-  6: { columnCount: 2, textWidthRatio: 1, textHeightRatio: 0.4, maxFontSizePt: 7.5 },
+  2: { columnCount: 1, frameAspectRatio: 1, maxFontSizePt: 9 },
+  3: { columnCount: 1, frameAspectRatio: 4 / 3, maxFontSizePt: 9 },
+  6: { columnCount: 2, frameAspectRatio: null, maxFontSizePt: 7.5 },
 } satisfies Record<PhotosPerPage, unknown>;
 
 export interface PageLayout {
@@ -40,7 +43,7 @@ export function getDefaultPaperSize(regionCode: string | null): PaperSize {
 }
 
 export function getPageLayout(paperSize: PaperSize, photosPerPage: PhotosPerPage): PageLayout {
-  const { columnCount, textWidthRatio, textHeightRatio, maxFontSizePt } = GRIDS[photosPerPage];
+  const { columnCount, frameAspectRatio, maxFontSizePt } = GRIDS[photosPerPage];
   const rowCount = photosPerPage / columnCount;
   const pageSizePt = PAGE_SIZES_PT[paperSize];
   const contentWidthPt = pageSizePt.width - 2 * MARGIN_PT;
@@ -52,8 +55,11 @@ export function getPageLayout(paperSize: PaperSize, photosPerPage: PhotosPerPage
     titleWidthPt: contentWidthPt - GAP_PT - AUTHOR_WIDTH_PT,
     contentHeightPt,
     entrySizePt: { width, height },
-    textSizePt: { width: Math.floor(width * textWidthRatio), height: height * textHeightRatio },
-    isTextBelowPhoto: columnCount > 1,
+    textSizePt:
+      frameAspectRatio === null
+        ? { width, height: height * TEXT_BELOW_HEIGHT_RATIO }
+        : { width: Math.ceil(width - height * frameAspectRatio) - GAP_PT, height },
+    isTextBelowPhoto: frameAspectRatio === null,
     maxFontSizePt,
   };
 }

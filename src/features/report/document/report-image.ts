@@ -8,7 +8,7 @@ import { getOutputSize, renderSource } from '@/photo/render-source';
 const MIN_IMAGE_BUDGET_BYTES = 220_000;
 const SMALL_REPORT_BUDGET_BYTES = 30 * MIN_IMAGE_BUDGET_BYTES;
 
-/** Applied when a photo is picked. It gives 300 pixels an inch in the largest layout. */
+/** Applied when a photo is picked. It gives about 300 pixels an inch in the largest layout. */
 export const REPORT_IMAGE_OPTIONS: EncodingOptions = { maxLongEdgePx: 1440, jpegQuality: 75 };
 
 /** In descending size. At 800 px, the smallest stamp's text on a 4:3 photo is 13 px high. */
