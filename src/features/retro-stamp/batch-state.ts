@@ -12,7 +12,6 @@ export interface SaveFailure extends PhotoFailure {
 }
 
 export interface SaveResult {
-  savedCount: number;
   failures: SaveFailure[];
   /** The error that stopped the batch, because it concerns the phone and not one photo. */
   blockingErrorCode: AppErrorCode | null;
@@ -29,6 +28,8 @@ export interface BatchState {
   /** The unsaved photos. A photo leaves the batch when the library accepts it. */
   photos: BatchPhoto[];
   selectedPhotoNumber: number | null;
+  /** Counts across retries, until the user returns to editing. */
+  savedCount: number;
   /** The picked files that could not be read. The result of a save lists them again. */
   loadFailures: PhotoFailure[];
   /** The part of `loadFailures` that the user has not acknowledged. */
@@ -41,6 +42,7 @@ export const INITIAL_BATCH_STATE: BatchState = {
   isCancelling: false,
   photos: [],
   selectedPhotoNumber: null,
+  savedCount: 0,
   loadFailures: [],
   newLoadFailures: [],
   pickerErrorCode: null,
@@ -61,6 +63,20 @@ export interface BatchContext extends BatchDependencies {
 export function getSelectedPhoto({ photos, selectedPhotoNumber }: BatchState): BatchPhoto | null {
   const photo = photos.find(({ photoNumber }) => photoNumber >= (selectedPhotoNumber ?? 0));
   return photo ?? photos.at(-1) ?? null;
+}
+
+export function hasFailed({ failures, blockingErrorCode }: SaveResult): boolean {
+  return failures.length > 0 || blockingErrorCode !== null;
+}
+
+/** These concern the file itself, so another attempt fails too. */
+const PERMANENT_ERROR_CODES: AppErrorCode[] = ['fileMissing', 'photoDamaged'];
+
+export function canRetry({ failures, blockingErrorCode }: SaveResult): boolean {
+  return (
+    blockingErrorCode !== null ||
+    failures.some(({ errorCode }) => !PERMANENT_ERROR_CODES.includes(errorCode))
+  );
 }
 
 export function hasUnsavedWork({ activity, photos }: BatchState): boolean {

@@ -78,17 +78,14 @@ export function createDateTimeSchema(
   latestDateTime: string,
 ): z.ZodType<{ localDateTime: string }, DateTimeTexts> {
   const latestFields = getDateTimeFields(latestDateTime);
-  return fieldsSchema.transform((fields, context) => {
-    const localDateTime = createLocalDateTime(fields);
-    if (localDateTime === null) {
-      context.addIssue({ code: 'custom', path: ['day'], message: 'dayNotInMonth' });
-      return z.NEVER;
-    }
-    if (localDateTime > latestDateTime) {
-      const fieldName = FIELD_NAMES.find((name) => fields[name] > latestFields[name]) ?? 'year';
-      context.addIssue({ code: 'custom', path: [fieldName], message: 'future' });
-      return z.NEVER;
-    }
-    return { localDateTime };
-  });
+  return fieldsSchema
+    .superRefine((fields, context) => {
+      const differingName = FIELD_NAMES.find((name) => fields[name] !== latestFields[name]);
+      if (differingName !== undefined && fields[differingName] > latestFields[differingName]) {
+        context.addIssue({ code: 'custom', path: [differingName], message: 'future' });
+      }
+    })
+    .transform(createLocalDateTime)
+    .refine((localDateTime) => localDateTime !== null, { path: ['day'], error: 'dayNotInMonth' })
+    .transform((localDateTime) => ({ localDateTime }));
 }

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { Footer, ScrollContent } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+import { MAX_FONT_SCALE, Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { SPACING } from '@/ui/theme';
 
@@ -25,6 +25,8 @@ import {
 
 const DATE_FIELD_NAMES = FIELD_NAMES.slice(0, 3);
 const TIME_FIELD_NAMES = FIELD_NAMES.slice(3);
+/** At the default text size. With larger text, a row of fields wraps. */
+const MIN_FIELD_WIDTH = 72;
 
 interface DateTimeSheetProps {
   photo: BatchPhoto;
@@ -42,6 +44,7 @@ export function DateTimeSheet({ photo, onSubmit, onClose }: DateTimeSheetProps):
   });
   const submitForm = handleSubmit(({ localDateTime }) => onSubmit(localDateTime));
   const canRestoreDate = photo.info.takenAt !== null && photo.edits.localDateTime !== null;
+  const minFieldWidth = MIN_FIELD_WIDTH * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
 
   function getErrorText(message: string | undefined): string | undefined {
     const issue = DATE_TIME_ISSUES.find((candidate) => candidate === message);
@@ -57,7 +60,7 @@ export function DateTimeSheet({ photo, onSubmit, onClose }: DateTimeSheetProps):
 
   function renderField(name: DateTimeFieldName): ReactNode {
     return (
-      <View key={name} style={styles.field}>
+      <View key={name} style={[styles.field, { minWidth: minFieldWidth }]}>
         <Controller
           control={control}
           name={name}
@@ -108,7 +111,7 @@ export function DateTimeSheet({ photo, onSubmit, onClose }: DateTimeSheetProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   field: { flex: 1 },
   hint: { paddingHorizontal: SPACING.lg },
 });

@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 
 import { MAX_BATCH_PHOTO_COUNT } from '@/photo/import/import-photos';
 import { ErrorNotice } from '@/ui/error-notice';
-import { IconButton } from '@/ui/icon-button';
-import { ListRow } from '@/ui/list-row';
-import { ListSection } from '@/ui/list-section';
 import { Notice } from '@/ui/notice';
-import { SPACING, usePalette } from '@/ui/theme';
+import { SPACING, THEMES, usePalette } from '@/ui/theme';
 
 import { isUndated, type BatchPhoto } from './batch-photo';
 import { FieldEditor, type EditableField } from './field-editor';
 import { PhotoNotices } from './photo-notices';
 import { PhotoPreview } from './photo-preview';
+import { PhotoToolbar } from './photo-toolbar';
 import { PickerSourceSheet } from './picker-source-sheet';
 import { SaveFooter } from './save-footer';
 import { StampFields } from './stamp-fields';
@@ -31,26 +30,36 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
   const [editedField, setEditedField] = useState<EditableField | null>(null);
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const { photos, pickerErrorCode } = state;
-  const { photoNumber, fileName } = photo;
+  const isPicking = state.activity.status === 'picking';
+
+  function editField(field: EditableField): void {
+    // The picker may still be downloading, and the progress that follows would close the editor.
+    if (!isPicking) setEditedField(field);
+  }
 
   function editMissingDate(): void {
     const undatedPhoto = [photo, ...photos].find(isUndated) ?? photo;
     batch.selectPhoto(undatedPhoto.photoNumber);
-    setEditedField('localDateTime');
+    editField('localDateTime');
   }
 
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <PhotoPreview
-          photo={photo}
-          settings={batch.settings}
-          style={[styles.preview, { backgroundColor: palette.cameraBackground }]}
-        />
+        <View>
+          <PhotoPreview
+            photo={photo}
+            settings={batch.settings}
+            style={[styles.preview, { backgroundColor: palette.cameraBackground }]}
+          />
+          <ThemeProvider theme={THEMES.dark}>
+            <PhotoToolbar batch={batch} photo={photo} />
+          </ThemeProvider>
+        </View>
         <ThumbnailStrip
           photos={photos}
           selectedPhoto={photo}
-          isPicking={state.activity.status === 'picking'}
+          isPicking={isPicking}
           onSelect={batch.selectPhoto}
           onAdd={() => setIsSourceSheetOpen(true)}
         />
@@ -63,22 +72,8 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
               body={t('retroStamp.limitBody')}
             />
           )}
-          <PhotoNotices batch={batch} photo={photo} />
-          <StampFields photo={photo} settings={batch.settings} onEdit={setEditedField} />
-          <ListSection>
-            <ListRow
-              title={t('batch.photoName', { photoNumber, fileName })}
-              titleColor="muted"
-              maxLineCount={2}
-              control={
-                <IconButton
-                  icon="minus-circle-outline"
-                  label={t('retroStamp.removePhoto')}
-                  onPress={() => batch.removePhoto(photoNumber)}
-                />
-              }
-            />
-          </ListSection>
+          <PhotoNotices batch={batch} photo={photo} onTypeAddress={() => editField('address')} />
+          <StampFields photo={photo} settings={batch.settings} onEdit={editField} />
         </View>
       </ScrollView>
       <SaveFooter batch={batch} state={state} onEnterDate={editMissingDate} />

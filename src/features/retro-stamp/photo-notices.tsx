@@ -10,9 +10,10 @@ import type { StampBatch } from './stamp-batch';
 interface PhotoNoticesProps {
   batch: StampBatch;
   photo: BatchPhoto;
+  onTypeAddress: () => void;
 }
 
-export function PhotoNotices({ batch, photo }: PhotoNoticesProps): ReactNode {
+export function PhotoNotices({ batch, photo, onTypeAddress }: PhotoNoticesProps): ReactNode {
   const { t } = useTranslation();
   const { photoPicker } = useServices();
   const isGpsNeeded =
@@ -37,6 +38,7 @@ export function PhotoNotices({ batch, photo }: PhotoNoticesProps): ReactNode {
           body={t('retroStamp.gpsRemovedBody')}
           actions={[
             { label: t('retroStamp.chooseFiles'), onPress: () => void batch.addPhotos('files') },
+            { label: t('retroStamp.typeAddress'), onPress: onTypeAddress },
           ]}
         />
       )}

@@ -11,15 +11,11 @@ import { Footer } from '@/ui/screen';
 import { useGoBack } from '@/ui/use-go-back';
 
 import { isUndated } from './batch-photo';
-import type { SaveResult } from './batch-state';
+import { canRetry, hasFailed, type SaveResult } from './batch-state';
 import type { BatchProps } from './use-stamp-batch';
 
 interface ResultProps extends BatchProps {
   result: SaveResult;
-}
-
-function hasFailed({ failures, blockingErrorCode }: SaveResult): boolean {
-  return failures.length > 0 || blockingErrorCode !== null;
 }
 
 function ResultDetails({ state, result }: ResultProps): ReactNode {
@@ -81,11 +77,11 @@ function ResultFooter({ batch, state, result }: ResultProps): ReactNode {
   return (
     <Footer>
       <Button
-        variant={hasFailed(result) ? 'secondary' : 'primary'}
+        variant={canRetry(result) ? 'secondary' : 'primary'}
         label={t('retroStamp.reviewUnsaved', { count: state.photos.length })}
         onPress={batch.resumeEditing}
       />
-      {hasFailed(result) && (
+      {canRetry(result) && (
         <Button label={t('common.retry')} onPress={() => void batch.savePhotos()} />
       )}
     </Footer>
@@ -109,13 +105,13 @@ export function ResultView(props: ResultProps): ReactNode {
         icon={isComplete ? 'check-bold' : 'alert-outline'}
         tone={isComplete ? 'accent' : 'tinted'}
         title={
-          result.savedCount === 0
+          state.savedCount === 0
             ? t('retroStamp.nothingSaved')
-            : t('retroStamp.saved', { count: result.savedCount })
+            : t('retroStamp.saved', { count: state.savedCount })
         }
         body={
           unsavedCount === 0
-            ? t('retroStamp.savedBody', { count: result.savedCount })
+            ? t('retroStamp.savedBody', { count: state.savedCount })
             : t('retroStamp.unsavedBody', { count: unsavedCount })
         }
       >

@@ -56,10 +56,19 @@ describe('editing', () => {
     expect(getPreviewedStamp()).toBe('1902/09/14 18:05:31');
   });
 
+  it('shows the next photo after one is left out', async () => {
+    await openRetroStamp(await createPickerFiles(3));
+    await pressControl('radio', 'Photo 2');
+
+    await pressButton('Leave this photo out');
+
+    expect(getPreviewedStamp()).toBe('1903/09/14 18:05:31');
+  });
+
   it('leads from the footer to the date of an undated photo', async () => {
     await openRetroStamp([await createPickerFile(), await createUndatedFile()]);
 
-    await pressButton('1 photo needs a date before it can be saved');
+    await pressButton('1 photo needs a date to be saved');
     await submitFields({ Year: '２０２５', Month: '3', Day: '4', Hour: '5', Minute: '6' });
 
     expect(getPreviewedStamp()).toBe('2025/03/04 05:06:00');
@@ -155,6 +164,18 @@ describe('saving', () => {
 
     expect(screen.root).toHaveTextContent(/Photo 1 · image:0Couldn’t stamp this photo/);
     expect(screen.root).toHaveTextContent(/Photo 2 · truncated.jpgThis photo is damaged/);
+  });
+
+  it('offers no Retry for a file that the OS removed from the cache', async () => {
+    const { files } = (await openRetroStamp([await createPickerFile()])).services;
+    for (const fileName of files.listFileNames('temporary')) {
+      files.deleteFile(files.getUri('temporary', fileName));
+    }
+
+    await pressButton('Save 1 new photo');
+
+    expect(screen.getByText('The photo’s file is gone')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   it('recovers from denied library access through Settings and Retry', async () => {

@@ -57,8 +57,9 @@ describe('saving three photos', () => {
     await app.batch.savePhotos();
 
     expect(app.getState().activity).toMatchObject({
-      result: { savedCount: 2, failures: [{ photoNumber: 2, errorCode: 'renderFailed' }] },
+      result: { failures: [{ photoNumber: 2, errorCode: 'renderFailed' }] },
     });
+    expect(await readSavedYears()).toEqual(['1901', '1903']);
   });
 
   it('saves only the failed photo on a retry', async () => {
@@ -68,6 +69,7 @@ describe('saving three photos', () => {
     await app.batch.savePhotos();
 
     expect(await readSavedYears()).toEqual(['1901', '1903', '1902']);
+    expect(app.getState().savedCount).toBe(3);
   });
 
   it('prints an edit that follows a failure', async () => {

@@ -20,7 +20,7 @@ export async function saveBatch(context: BatchContext, signal: AbortSignal): Pro
     const details = createPhotoDetails(photo, settings);
     return details === null ? [] : [{ photo, details }];
   });
-  const result: SaveResult = { savedCount: 0, failures: [], blockingErrorCode: null };
+  const result: SaveResult = { failures: [], blockingErrorCode: null };
 
   for (const [index, { photo, details }] of requests.entries()) {
     if (signal.aborted || result.blockingErrorCode !== null) break;
@@ -30,7 +30,7 @@ export async function saveBatch(context: BatchContext, signal: AbortSignal): Pro
 
     const errorCode = await savePhoto(services.files, queue, uri, details);
     if (errorCode === null) {
-      result.savedCount += 1;
+      state.setState(({ savedCount }) => ({ savedCount: savedCount + 1 }));
       removeBatchPhoto(context, photoNumber);
     } else if (isBlockingError(errorCode)) {
       result.blockingErrorCode = errorCode;

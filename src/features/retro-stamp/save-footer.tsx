@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   undatedLink: {
     minHeight: TOUCH_TARGET_SIZE,
     marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

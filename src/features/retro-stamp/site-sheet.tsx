@@ -31,7 +31,11 @@ export function SiteSheet({
   const [isAppliedToAll, setIsAppliedToAll] = useState(false);
 
   return (
-    <Sheet title={t('retroStamp.site')} onClose={onClose}>
+    <Sheet
+      title={t('retroStamp.site')}
+      hasUnsavedEdits={site?.id !== initialSite?.id}
+      onClose={onClose}
+    >
       <SearchableList
         items={presets}
         getSearchTexts={getPresetSearchTexts}

@@ -14,7 +14,7 @@ export const retroStampMessages = defineMessages({
     limit: '{{maxCount}} photos is the limit',
     limitBody: 'Any others were not added. Save these, then choose the rest.',
     loadingTitle: 'Opening your photos',
-    loadingBody: 'Reading when and where each one was taken.',
+    loadingBody: 'Reading each one’s date and place.',
     loading: 'Reading…',
     thumbnail: {
       ready: 'Photo {{photoNumber}}',
@@ -23,9 +23,8 @@ export const retroStampMessages = defineMessages({
     },
     stampedTitle: 'This photo already has a stamp',
     stampedBody: 'Saving prints a second one, which may overlap the first.',
-    gpsRemovedTitle: 'Android’s photo picker removes GPS',
-    gpsRemovedBody:
-      'Choose the same photo from your files to keep its location, or type the address.',
+    gpsRemovedTitle: 'Android’s picker removes GPS',
+    gpsRemovedBody: 'Choose the same photo from your files to keep its location.',
     dateTime: 'Date and time',
     enterDate: 'Enter the date and time',
     dateSources: {
@@ -33,7 +32,7 @@ export const retroStampMessages = defineMessages({
       exifCreateDate: 'Date and time · the photo’s creation date',
       xmp: 'Date and time · from the photo’s details',
       typed: 'Date and time · edited by you',
-      missing: 'This photo doesn’t say when it was taken',
+      missing: 'Required · this photo has no date',
     },
     dateFields: {
       year: 'Year',
@@ -77,8 +76,8 @@ export const retroStampMessages = defineMessages({
     customLineHint: 'Printed as the last line of the stamp.',
     applyToAll: 'Apply to all {{photoCount}} photos',
     originalsUnchanged: 'Your originals are never changed.',
-    undated_one: '{{count}} photo needs a date before it can be saved',
-    undated_other: '{{count}} photos need a date before they can be saved',
+    undated_one: '{{count}} photo needs a date to be saved',
+    undated_other: '{{count}} photos need a date to be saved',
     enterDateToSave: 'Enter a date to continue',
     save_one: 'Save {{count}} new photo',
     save_other: 'Save {{count}} new photos',
@@ -132,7 +131,7 @@ export const retroStampMessages = defineMessages({
       exifCreateDate: '日時 · 写真の作成日時',
       xmp: '日時 · 写真の付加情報から',
       typed: '日時 · 手入力',
-      missing: 'この写真には撮影日時がありません',
+      missing: '必須 · この写真には撮影日時がありません',
     },
     dateFields: {
       year: '年',
@@ -228,7 +227,7 @@ export const retroStampMessages = defineMessages({
       exifCreateDate: '日期和时间 · 照片的创建时间',
       xmp: '日期和时间 · 来自照片附加信息',
       typed: '日期和时间 · 手动输入',
-      missing: '这张照片没有拍摄时间',
+      missing: '必填 · 这张照片没有拍摄时间',
     },
     dateFields: {
       year: '年',
@@ -323,7 +322,7 @@ export const retroStampMessages = defineMessages({
       exifCreateDate: '날짜 및 시간 · 사진의 생성 일시',
       xmp: '날짜 및 시간 · 사진의 부가 정보',
       typed: '날짜 및 시간 · 직접 입력',
-      missing: '이 사진에는 촬영 일시가 없습니다',
+      missing: '필수 · 이 사진에는 촬영 일시가 없습니다',
     },
     dateFields: {
       year: '년',

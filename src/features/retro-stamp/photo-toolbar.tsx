@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/ui/icon-button';
+import { Text } from '@/ui/text';
+import { RADIUS, SPACING, usePalette } from '@/ui/theme';
+
+import type { BatchPhoto } from './batch-photo';
+import type { StampBatch } from './stamp-batch';
+
+interface PhotoToolbarProps {
+  batch: StampBatch;
+  photo: BatchPhoto;
+}
+
+/** Lies over the preview, on the edge opposite the stamp. Needs the dark theme. */
+export function PhotoToolbar({ batch, photo }: PhotoToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { photoNumber, fileName } = photo;
+  const isStampAtTop = batch.settings.stampOptions.position.startsWith('t');
+  return (
+    <View style={[styles.toolbar, isStampAtTop ? styles.atBottom : styles.atTop]}>
+      <View style={[styles.chip, { backgroundColor: palette.scrim }]}>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {t('batch.photoName', { photoNumber, fileName })}
+        </Text>
+      </View>
+      <IconButton
+        icon="image-remove-outline"
+        background="scrim"
+        label={t('retroStamp.removePhoto')}
+        onPress={() => batch.removePhoto(photoNumber)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+  },
+  atTop: { top: SPACING.sm },
+  atBottom: { bottom: SPACING.sm },
+  chip: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
+});
