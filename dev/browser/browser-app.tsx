@@ -33,12 +33,15 @@ export async function createBrowserApp(
   phone.setState(parameters?.phoneState ?? previousPhoneState ?? {});
   globalThis.preview = { phone, services };
 
+  // One element for all renders: each render of ExpoRoot rebuilds the routes and remounts the app.
+  const app = <AppRoot services={services} />;
+
   return function BrowserApp(): ReactNode {
     const language = useStore(phone, (state) => state.language);
     return (
       <>
         <main className="phone" lang={language}>
-          <AppRoot services={services} />
+          {app}
         </main>
         <ControlPanel phone={phone} services={services} />
       </>
