@@ -2,10 +2,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { getPresets } from '@/store/presets';
 import { TRANSITION_DURATION_MS } from '@/ui/theme';
-import { PAYMENT_SHEET_DURATION_MS } from '@dev/purchase-fake';
 import { createSampleSites } from '@dev/sample-sites';
 import { installAndroidBack } from '@test/android-back';
 import { launchApp, type LaunchOptions, type TestApp } from '@test/launch-app';
+import { buyPlus } from '@test/purchase-actions';
 import { advanceTime, enterText, pressButton, pressControl } from '@test/user-actions';
 
 const SITE_A = { name: 'Site A' };
@@ -26,12 +26,6 @@ function getLiveStamp() {
 async function chooseMenuAction(siteName: string, action: 'Edit' | 'Delete') {
   await pressButton(`Edit or delete ${siteName}`);
   await pressButton(action);
-}
-
-async function buyPlus() {
-  await pressButton(/Buy Plus/);
-  await advanceTime(PAYMENT_SHEET_DURATION_MS);
-  await pressButton('Continue');
 }
 
 afterEach(() => jest.restoreAllMocks());
