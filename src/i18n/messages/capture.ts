@@ -57,7 +57,7 @@ export const captureMessages = defineMessages({
     unsaved_other: '未保存の写真 {{count}}枚',
     wrongSite: {
       title: '現場は「{{name}}」ですか？',
-      body: 'この現場から{{distanceM}} m以上離れています。',
+      body: '{{distanceM}} m以上離れています。',
       switchSite: '「{{name}}」に切り替え',
       selectNone: '現場なし',
       moveSite: '位置をここに変更',
