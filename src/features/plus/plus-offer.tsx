@@ -15,8 +15,8 @@ import { PurchaseFooter } from './purchase-footer';
 
 /** Below the status bar. */
 const HERO_HEIGHT = 192;
-/** From this scroll offset on, text lies under the top bar, which then needs a background. */
-const OPAQUE_BAR_OFFSET = HERO_HEIGHT - ROW_HEIGHT;
+/** Beyond this scroll offset the stamp nears the status bar, which then needs a background. */
+const OPAQUE_BAR_OFFSET = 64;
 
 function Headline(): ReactNode {
   const { t } = useTranslation();
