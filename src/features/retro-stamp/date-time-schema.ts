@@ -21,6 +21,10 @@ export const DATE_TIME_ISSUES = [...FIELD_NAMES, 'dayNotInMonth', 'future'] as c
 
 export const MIN_YEAR = 1900;
 
+export function getDigitCount(name: DateTimeFieldName): number {
+  return name === 'year' ? 4 : 2;
+}
+
 export function createDateTimeTexts(localDateTime: string | null): DateTimeTexts {
   if (localDateTime === null) {
     return { year: '', month: '', day: '', hour: '', minute: '', second: '' };
@@ -55,7 +59,8 @@ function createNumberSchema(
       // NFKC converts the full-width digits of Japanese and Chinese keyboards.
       .normalize('NFKC')
       .trim()
-      .regex(/^\d+$/, name)
+      // With a stray digit, `03` must not be read as 30.
+      .regex(new RegExp(`^\\d{1,${getDigitCount(name)}}$`), name)
       .transform(Number)
       .pipe(z.number(name).min(min, name).max(max, name))
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
@@ -9,15 +9,16 @@ import { Button } from '@/ui/button';
 import { Footer, ScrollContent } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { MAX_FONT_SCALE, Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
+import { TextField, type TextFieldHandle } from '@/ui/text-field';
 import { SPACING } from '@/ui/theme';
 
-import { getTakenAt, type BatchPhoto } from './batch-photo';
+import { getTakenAt, isUndated, type BatchPhoto } from './batch-photo';
 import {
   createDateTimeSchema,
   createDateTimeTexts,
   DATE_TIME_ISSUES,
   FIELD_NAMES,
+  getDigitCount,
   getLatestDateTime,
   MIN_YEAR,
   type DateTimeFieldName,
@@ -38,7 +39,8 @@ interface DateTimeSheetProps {
 export function DateTimeSheet({ photo, onSubmit, onClose }: DateTimeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const fieldHandles = useRef<Partial<Record<DateTimeFieldName, TextFieldHandle | null>>>({});
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createDateTimeSchema(getLatestDateTime(clock, photo.info.takenAt))),
     defaultValues: createDateTimeTexts(getTakenAt(photo)?.local ?? null),
   });
@@ -54,8 +56,9 @@ export function DateTimeSheet({ photo, onSubmit, onClose }: DateTimeSheetProps):
   /** The iOS number pad has no Next key. */
   function focusNextIfComplete(name: DateTimeFieldName, text: string): void {
     const nextName = FIELD_NAMES[FIELD_NAMES.indexOf(name) + 1];
-    const digitCount = name === 'year' ? 4 : 2;
-    if (nextName !== undefined && text.length === digitCount) setFocus(nextName);
+    if (nextName === undefined || text.length !== getDigitCount(name)) return;
+    // The form's setFocus uses a timer, which the next digit can precede.
+    fieldHandles.current[nextName]?.focus();
   }
 
   function renderField(name: DateTimeFieldName): ReactNode {
@@ -68,13 +71,16 @@ export function DateTimeSheet({ photo, onSubmit, onClose }: DateTimeSheetProps):
           rules={{ deps: [...FIELD_NAMES] }}
           render={({ field, fieldState }) => (
             <TextField
-              ref={field.ref}
+              ref={(handle) => {
+                field.ref(handle);
+                fieldHandles.current[name] = handle;
+              }}
               label={t(`retroStamp.dateFields.${name}`)}
               value={field.value}
               errorText={getErrorText(fieldState.error?.message)}
               placeholder={name === 'second' ? '00' : undefined}
               keyboardType="number-pad"
-              selectTextOnFocus
+              selectTextOnFocus={!isUndated(photo)}
               onChangeText={(text) => {
                 field.onChange(text);
                 focusNextIfComplete(name, text);
