@@ -8,9 +8,9 @@ import {
   PLACEHOLDER_BANNER_TEXT,
   PLACEHOLDER_INTERSTITIAL_TEXT,
 } from '@dev/ad-fake';
-import { PAYMENT_SHEET_DURATION_MS } from '@dev/purchase-fake';
 import { installAndroidBack } from '@test/android-back';
 import { launchApp } from '@test/launch-app';
+import { buyPlus } from '@test/purchase-actions';
 import { delayRenders, RENDER_DELAY_MS } from '@test/save-faults';
 import { advanceTime, pressButton } from '@test/user-actions';
 
@@ -166,9 +166,7 @@ describe('full-screen ad', () => {
     await launchBeforeFifthPhoto(createHouseAdService());
     await pressButton('Shutter');
     await pressButton(/Ad · Get Plus/);
-    await pressButton(/Buy Plus/);
-    await advanceTime(PAYMENT_SHEET_DURATION_MS);
-    await pressButton('Continue');
+    await buyPlus();
 
     await pressButton('Back to camera');
 
