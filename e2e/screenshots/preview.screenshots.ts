@@ -7,6 +7,8 @@ import { defineScreenshots } from './define-screenshots';
 const FREE_URL = '/?siteCount=1';
 /** Renders faster. */
 const LIGHT_QUALITY_URL = `${FREE_URL}&quality=light`;
+/** The fake disk reaches IndexedDB asynchronously, and a reload aborts a pending write. */
+const DISK_WRITE_TIME_MS = 3000;
 
 async function takeSavedPhoto(page: Page, t: TFunction) {
   await pressButton(page, t('capture.shutter'));
@@ -58,6 +60,7 @@ async function openRecoveredList(page: Page, t: TFunction) {
     const [photo] = photoLibrary.photos.getState();
     if (photo) await files.writeBytes(files.getUri('camera', 'orphan.jpg'), photo.bytes);
   });
+  await page.waitForTimeout(DISK_WRITE_TIME_MS);
   await page.reload();
   await pressButton(page, t('capture.unsaved', { count: 1 }));
 }
