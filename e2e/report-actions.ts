@@ -6,7 +6,7 @@ import type { StampOptions } from '@/stamp/stamp-options';
 import { stampFixture } from '@test/stamp-fixtures';
 
 import { pressButton } from './fixtures';
-import { pickPhotos, type SamplePhoto } from './sample-photos';
+import type { SamplePhoto } from './sample-photos';
 
 export const REPORT_URL = '/report?store=owned';
 

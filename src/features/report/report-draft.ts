@@ -14,7 +14,7 @@ import type { Services } from '@/services/services';
 import { REPORT_IMAGE_OPTIONS } from './document/report-image';
 import { addEntries, moveEntry, sortOldestFirst, type DraftEntry } from './draft-entries';
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' | 'picking' }
   | { status: 'loading' | 'cancelling'; progress: BatchProgress }
   | { status: 'loaded'; failures: PhotoFailure[]; duplicateCount: number }

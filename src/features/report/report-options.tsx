@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,12 @@ import { SPACING } from '@/ui/theme';
 
 import { REPORT_TEXT_LIMITS } from './document/report';
 import { useReportLayout, type ReportForm } from './use-report-form';
+
+function SegmentedRow<Value extends string | number>(
+  props: ComponentProps<typeof SegmentedControl<Value>>,
+): ReactNode {
+  return <ListRow title={props.label} canControlWrap control={<SegmentedControl {...props} />} />;
+}
 
 export function ReportOptions({ control }: Pick<ReportForm, 'control'>): ReactNode {
   const { t } = useTranslation();
@@ -39,36 +45,24 @@ export function ReportOptions({ control }: Pick<ReportForm, 'control'>): ReactNo
         enterKeyHint="done"
       />
       <ListSection>
-        <ListRow
-          title={t('report.photosPerPage')}
-          canControlWrap
-          control={
-            <SegmentedControl
-              label={t('report.photosPerPage')}
-              segments={PHOTOS_PER_PAGE_OPTIONS.map((photoCount) => ({
-                value: photoCount,
-                label: t('report.photosPerPageOption', { photoCount }),
-                shortLabel: String(photoCount),
-              }))}
-              selectedValue={layout.photosPerPage}
-              onSelect={(photosPerPage) => updateReportSettings(store, { photosPerPage })}
-            />
-          }
+        <SegmentedRow
+          label={t('report.photosPerPage')}
+          segments={PHOTOS_PER_PAGE_OPTIONS.map((photoCount) => ({
+            value: photoCount,
+            label: t('report.photosPerPageOption', { photoCount }),
+            shortLabel: String(photoCount),
+          }))}
+          selectedValue={layout.photosPerPage}
+          onSelect={(photosPerPage) => updateReportSettings(store, { photosPerPage })}
         />
-        <ListRow
-          title={t('report.paper')}
-          canControlWrap
-          control={
-            <SegmentedControl
-              label={t('report.paper')}
-              segments={PAPER_SIZES.map((value) => ({
-                value,
-                label: t(`report.paperSizes.${value}`),
-              }))}
-              selectedValue={layout.paperSize}
-              onSelect={(paperSize) => updateReportSettings(store, { paperSize })}
-            />
-          }
+        <SegmentedRow
+          label={t('report.paper')}
+          segments={PAPER_SIZES.map((value) => ({
+            value,
+            label: t(`report.paperSizes.${value}`),
+          }))}
+          selectedValue={layout.paperSize}
+          onSelect={(paperSize) => updateReportSettings(store, { paperSize })}
         />
       </ListSection>
     </View>

@@ -4,8 +4,9 @@ import type { ThumbnailServices } from '@/photo/import/create-thumbnail';
 import { readPhotoSource } from '@/photo/read-photo-source';
 import { getOutputSize, renderSource } from '@/photo/render-source';
 
-// With room for fonts and text, 30 photos stay under 8 MB and 100 under 25 MB.
-const MIN_IMAGE_BUDGET_BYTES = 220_000;
+// 30 photos stay under 8 MB and 100 under 25 MB. The rest is for the embedded fonts, which take
+// about 1 kB for each distinct Han character.
+const MIN_IMAGE_BUDGET_BYTES = 200_000;
 const SMALL_REPORT_BUDGET_BYTES = 30 * MIN_IMAGE_BUDGET_BYTES;
 
 /** Applied when a photo is picked. It gives about 300 pixels an inch in the largest layout. */
@@ -16,7 +17,8 @@ const SMALLER_IMAGE_OPTIONS: EncodingOptions[] = [
   { maxLongEdgePx: 1280, jpegQuality: 65 },
   { maxLongEdgePx: 1120, jpegQuality: 55 },
   { maxLongEdgePx: 960, jpegQuality: 45 },
-  { maxLongEdgePx: 800, jpegQuality: 30 },
+  { maxLongEdgePx: 800, jpegQuality: 35 },
+  { maxLongEdgePx: 800, jpegQuality: 10 },
 ];
 
 /**
