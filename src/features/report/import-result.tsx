@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoFailure } from '@/photo/import/import-photos';
-import { Button } from '@/ui/button';
-import { FailureList } from '@/ui/failure-list';
-import { Footer, ScrollContent } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
+import { FailureSheet } from '@/ui/failure-sheet';
 import { Toast } from '@/ui/toast';
 
 interface ImportResultProps {
@@ -27,14 +24,11 @@ export function ImportResult({
         <Toast tone="info" message={t('report.duplicates', { count: duplicateCount })} />
       )}
       {failures.length > 0 && (
-        <Sheet title={t('report.unreadable', { count: failures.length })} onClose={onDismiss}>
-          <ScrollContent>
-            <FailureList failures={failures} />
-          </ScrollContent>
-          <Footer>
-            <Button label={t('common.continue')} onPress={onDismiss} />
-          </Footer>
-        </Sheet>
+        <FailureSheet
+          title={t('report.unreadable', { count: failures.length })}
+          failures={failures}
+          onClose={onDismiss}
+        />
       )}
     </>
   );
