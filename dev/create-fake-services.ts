@@ -21,6 +21,7 @@ import { createPurchaseFake } from './purchase-fake';
 import { createSharingFake, type SharingFake } from './sharing-fake';
 import { createStreetGeocoderFake } from './street-geocoder-fake';
 import { createSystemFake, type SystemFake } from './system-fake';
+import { createWakeLockFake, type WakeLockFake } from './wake-lock-fake';
 
 /** The parts in which the browser preview and the tests differ. */
 interface FakeEnvironment extends Pick<
@@ -41,6 +42,7 @@ export interface FakeServices extends Services {
   position: PositionFake;
   sharing: SharingFake;
   system: SystemFake;
+  wakeLock: WakeLockFake;
 }
 
 export function createFakeServices(phone: FakePhone, environment: FakeEnvironment): FakeServices {
@@ -66,5 +68,6 @@ export function createFakeServices(phone: FakePhone, environment: FakeEnvironmen
     sharing: createSharingFake(files),
     streetGeocoder: createStreetGeocoderFake(phone),
     system: createSystemFake(phone),
+    wakeLock: createWakeLockFake(),
   };
 }

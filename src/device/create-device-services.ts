@@ -21,6 +21,7 @@ import { createPurchaseService } from './purchase-service';
 import { sharing } from './sharing';
 import { streetGeocoder } from './street-geocoder';
 import { createSystem } from './system';
+import { wakeLock } from './wake-lock';
 
 /** Call it once: the services hold the database and billing connections. */
 export function createDeviceServices(): Services {
@@ -46,5 +47,6 @@ export function createDeviceServices(): Services {
     sharing,
     streetGeocoder,
     system: createSystem(),
+    wakeLock,
   };
 }

@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, useLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -15,7 +16,10 @@ import { LocaleObserver } from './locale-observer';
 import { pdfPrinter } from './pdf-printer';
 import { sharing } from './sharing';
 import { createSystem } from './system';
+import { wakeLock } from './wake-lock';
 
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
+jest.mock('expo-keep-awake');
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), useLocales: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -24,6 +28,7 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 afterEach(() => {
   jest.clearAllMocks();
   jest.restoreAllMocks();
+  jest.useRealTimers();
 });
 
 describe('clock', () => {
@@ -151,5 +156,45 @@ describe('pdfPrinter', () => {
     await expect(pdfPrinter.printToPdf('<p>', A4_SIZE_PT)).rejects.toMatchObject({
       code: 'printFailed',
     });
+  });
+
+  it('rejects when printing never settles', async () => {
+    jest.useFakeTimers();
+    jest.mocked(printToFileAsync).mockReturnValueOnce(new Promise(jest.fn()));
+
+    const printing = pdfPrinter.printToPdf('<p>', A4_SIZE_PT);
+    const assertion = expect(printing).rejects.toMatchObject({ code: 'printFailed' });
+    await jest.runAllTimersAsync();
+
+    await assertion;
+  });
+});
+
+describe('wakeLock', () => {
+  const activeTags = new Set<string | undefined>();
+
+  beforeEach(() => {
+    activeTags.clear();
+    jest.mocked(activateKeepAwakeAsync).mockImplementation((tag) => {
+      activeTags.add(tag);
+      return Promise.resolve();
+    });
+    jest.mocked(deactivateKeepAwake).mockImplementation((tag) => {
+      activeTags.delete(tag);
+      return Promise.resolve();
+    });
+  });
+
+  it('allows the auto-lock after its release', () => {
+    const release = wakeLock.acquire();
+    release();
+    expect(activeTags.size).toBe(0);
+  });
+
+  it('keeps the screen on while another caller holds it', () => {
+    const release = wakeLock.acquire();
+    wakeLock.acquire();
+    release();
+    expect(activeTags.size).toBe(1);
   });
 });

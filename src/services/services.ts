@@ -22,6 +22,7 @@ import type { PositionSource } from './position-source';
 import type { PurchaseService } from './purchase-service';
 import type { Sharing } from './sharing';
 import type { System } from './system';
+import type { WakeLock } from './wake-lock';
 
 /** Everything that touches hardware or the OS. An entry point builds it and passes it to AppRoot. */
 export interface Services {
@@ -47,6 +48,7 @@ export interface Services {
   sharing: Sharing;
   streetGeocoder: Geocoder;
   system: System;
+  wakeLock: WakeLock;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

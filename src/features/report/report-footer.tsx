@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useWakeLock } from '@/services/use-wake-lock';
 import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/error-notice';
 import { Notice, type NoticeAction } from '@/ui/notice';
@@ -51,8 +52,10 @@ export function ReportFooter({
   const importState = useStore(draft.importState);
   const { state, resetSharing } = sharing;
   const dismissLabel = t('common.dismiss');
+  const isImporting = importState.status === 'loading' || importState.status === 'cancelling';
+  useWakeLock(isImporting || state.status === 'creating');
 
-  if (importState.status === 'loading' || importState.status === 'cancelling') {
+  if (isImporting) {
     return (
       <ProgressFooter
         label={t('report.loading')}

@@ -139,6 +139,17 @@ describe('saving', () => {
     expect(screen.getByRole('button', { name: 'Save 1 new photo' })).toBeEnabled();
   });
 
+  it('holds the wake lock until the batch ends', async () => {
+    const app = await openRetroStamp(await createPickerFiles(1));
+    delayRenders(app);
+
+    await pressButton('Save 1 new photo');
+    expect(app.services.wakeLock.isHeld()).toBe(true);
+
+    await advanceTime(RENDER_DELAY_MS);
+    expect(app.services.wakeLock.isHeld()).toBe(false);
+  });
+
   it('keeps the unsaved photos editable after Cancel', async () => {
     const app = await openRetroStamp(await createPickerFiles(3));
     delayRenders(app);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RequireCapability } from '@/entitlement/require-capability';
+import { useWakeLock } from '@/services/use-wake-lock';
 import { MessageView } from '@/ui/message-view';
 import { ProgressFooter } from '@/ui/progress-footer';
 import { Screen } from '@/ui/screen';
@@ -23,6 +24,7 @@ function BatchContent({ batch, state }: BatchProps): ReactNode {
   const { activity, isCancelling } = state;
   const photo = getSelectedPhoto(state);
   const cancelProps = { isCancelling, onCancel: batch.cancelOperation };
+  useWakeLock(activity.status === 'loading' || activity.status === 'saving');
 
   switch (activity.status) {
     case 'editing':

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { DeviceOrientation } from '@/core/geometry';
 import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/services/services';
+import { useWakeLock } from '@/services/use-wake-lock';
 
 import { useCameraStore } from './camera-context';
 import { applyOrientation, clearFailure, turnOffTorch } from './camera-state';
@@ -21,6 +22,7 @@ export function LiveCamera({ ref, isVisible }: LiveCameraProps): ReactNode {
   // Stopping or unmounting the camera cancels an exposure.
   const isActive = isVisible || isExposing;
   const isMounted = !hasFailed || isExposing;
+  useWakeLock(isActive && isMounted);
 
   const eventHandlers = useMemo(
     () => ({

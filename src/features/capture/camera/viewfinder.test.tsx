@@ -15,6 +15,28 @@ function getHardwareState({ services }: TestApp) {
   };
 }
 
+describe('wake lock', () => {
+  it('is held while the camera is live', async () => {
+    const app = await launchApp();
+
+    expect(app.services.wakeLock.isHeld()).toBe(true);
+  });
+
+  it('is released when another screen covers the camera', async () => {
+    const app = await launchApp();
+
+    await pressButton('Settings');
+
+    expect(app.services.wakeLock.isHeld()).toBe(false);
+  });
+
+  it('is released when the camera fails to start', async () => {
+    const app = await launchApp({ phone: { camera: 'startFails' } });
+
+    expect(app.services.wakeLock.isHeld()).toBe(false);
+  });
+});
+
 describe('live stamp', () => {
   it('ticks each second', async () => {
     await launchApp();
