@@ -1,6 +1,8 @@
 import { Camera } from 'expo-camera';
 import * as expoLocation from 'expo-location';
 
+import { setPlatform } from '@test/set-platform';
+
 import { permissions } from './permissions';
 import { positionSource } from './position-source';
 import { streetGeocoder } from './street-geocoder';
@@ -10,6 +12,7 @@ jest.mock('expo-location');
 const location = jest.mocked(expoLocation);
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
 describe('permissions', () => {
   beforeEach(() => location.hasServicesEnabledAsync.mockResolvedValue(true));
@@ -101,6 +104,13 @@ describe('positionSource', () => {
     positionSource.watchPosition(onFix, onError);
     emitLocation(coords);
     expect(onFix.mock.calls).toMatchObject([[expected]]);
+  });
+
+  it("drops Android's altitude, which is not relative to sea level", () => {
+    setPlatform('android');
+    positionSource.watchPosition(onFix, onError);
+    emitLocation();
+    expect(onFix.mock.calls).toMatchObject([[{ altitudeM: null }]]);
   });
 
   it('drops a location that iOS marks as invalid', () => {

@@ -2,8 +2,10 @@ import {
   Accuracy,
   watchPositionAsync,
   type LocationObject,
+  type LocationObjectCoords,
   type LocationOptions,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationFix } from '@/core/location';
 import type { PositionSource } from '@/services/position-source';
@@ -16,15 +18,24 @@ const WATCH_OPTIONS: LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
+/**
+ * EXIF's GPSAltitude is relative to sea level. Android reports the height above the WGS 84
+ * ellipsoid, which differs from it by up to 100 m, so its photos get no altitude.
+ */
+function getSeaLevelAltitudeM({ altitude, altitudeAccuracy }: LocationObjectCoords): number | null {
+  if (Platform.OS === 'android') return null;
+  return altitudeAccuracy !== null && altitudeAccuracy > 0 ? altitude : null;
+}
+
 /** For a value that was not measured, iOS reports a negative accuracy or speed, and Android 0. */
 function convertToFix({ coords, timestamp }: LocationObject): LocationFix | null {
-  const { latitude, longitude, accuracy, altitude, altitudeAccuracy, speed } = coords;
+  const { latitude, longitude, accuracy, speed } = coords;
   if (accuracy !== null && accuracy < 0) return null;
   return {
     lat: latitude,
     lon: longitude,
     accuracyM: accuracy === 0 ? null : accuracy,
-    altitudeM: altitudeAccuracy !== null && altitudeAccuracy > 0 ? altitude : null,
+    altitudeM: getSeaLevelAltitudeM(coords),
     speedMps: speed !== null && speed >= 0 ? speed : null,
     measuredAtMs: Math.floor(timestamp),
   };
