@@ -13,6 +13,14 @@ const INTER_FONTS = [
   { weight: 600, path: `${INTER_DIRECTORY}/600SemiBold/Inter_600SemiBold.ttf` },
   { weight: 700, path: `${INTER_DIRECTORY}/700Bold/Inter_700Bold.ttf` },
 ];
+const ICON_FONT_PATH =
+  './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
+
+export const ANDROID_FONTS = [
+  { fontFamily: 'Inter', fontDefinitions: INTER_FONTS },
+  // Loading a font at run time copies it to the cache, so a full phone would show no icons.
+  { fontFamily: 'material-community', fontDefinitions: [{ weight: 400, path: ICON_FONT_PATH }] },
+];
 
 const iosStrings = englishLocale.ios;
 
@@ -67,7 +75,7 @@ const config: ExpoConfig = {
       'expo-font',
       {
         ios: { fonts: INTER_FONTS.map((font) => font.path) },
-        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER_FONTS }] },
+        android: { fonts: ANDROID_FONTS },
       },
     ],
     ['expo-image-picker', { microphonePermission: false }],

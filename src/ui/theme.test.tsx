@@ -1,4 +1,7 @@
-import { THEMES, type ColorName } from './theme';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import { ANDROID_FONTS } from '../../app.config';
+import { FONT_FAMILY, THEMES, type ColorName } from './theme';
 
 function getRelativeLuminance(hexColor: string) {
   const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((offset) => {
@@ -30,4 +33,10 @@ it.each(['light', 'dark'] as const)('gives %s text a contrast of at least 4.5:1'
   );
 
   expect(lowContrastPairs).toEqual([]);
+});
+
+it('embeds the text and icon fonts in the Android app under the names that the UI uses', () => {
+  const embeddedFamilies = ANDROID_FONTS.map(({ fontFamily }) => fontFamily);
+
+  expect(embeddedFamilies).toEqual([FONT_FAMILY, MaterialCommunityIcons.getFontFamily()]);
 });
