@@ -7,7 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppError } from '@/core/app-error';
 import type { CameraFacing, CameraViewProps, FlashMode } from '@/services/camera';
@@ -67,21 +67,25 @@ export function DeviceCameraView({ ref, ...props }: CameraViewProps): ReactNode 
   // The mode is applied after each start and flip: iOS does not restore the torch, and Android
   // would set `screen` on the back camera while that is still bound.
   const flashMode = isReady ? props.flashMode : 'off';
+  // iOS ends the session permanently when the native view leaves its parent, which React Native
+  // does to reorder siblings. With a parent of its own, the view leaves only at unmount.
   return (
-    <CameraView
-      ref={cameraRef}
-      style={StyleSheet.absoluteFill}
-      ratio="4:3"
-      active={isActive}
-      facing={facing}
-      zoom={props.zoom}
-      flash={getNativeFlashMode(flashMode, facing)}
-      enableTorch={flashMode === 'torch' && facing === 'back'}
-      animateShutter={false}
-      responsiveOrientationWhenOrientationLocked={isActive}
-      onResponsiveOrientationChanged={setIosOrientation}
-      onCameraReady={markCameraOpen}
-      onMountError={({ message }) => props.onError(new AppError('cameraFailed', message))}
-    />
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <CameraView
+        ref={cameraRef}
+        style={StyleSheet.absoluteFill}
+        ratio="4:3"
+        active={isActive}
+        facing={facing}
+        zoom={props.zoom}
+        flash={getNativeFlashMode(flashMode, facing)}
+        enableTorch={flashMode === 'torch' && facing === 'back'}
+        animateShutter={false}
+        responsiveOrientationWhenOrientationLocked={isActive}
+        onResponsiveOrientationChanged={setIosOrientation}
+        onCameraReady={markCameraOpen}
+        onMountError={({ message }) => props.onError(new AppError('cameraFailed', message))}
+      />
+    </View>
   );
 }
