@@ -47,6 +47,41 @@ const importZones = [
   })),
 ];
 
+// Jest and the browser preview have these APIs, so no test would catch their use.
+const MISSING_API_MESSAGE = 'Hermes and React Native do not provide it.';
+const LOCALE_API_MESSAGE =
+  "Its result in Hermes depends on the OS and the phone's calendar setting.";
+
+const restrictedGlobals = [
+  '__DEV__',
+  'window',
+  'document',
+  'process',
+  { name: 'Intl', message: LOCALE_API_MESSAGE },
+  { name: 'TextDecoder', message: "Expo's polyfill decodes only UTF-8." },
+  ...['Buffer', 'crypto', 'DecompressionStream', 'DOMParser', 'localStorage', 'WebAssembly'].map(
+    (name) => ({ name, message: MISSING_API_MESSAGE }),
+  ),
+];
+
+const restrictedProperties = [
+  ...[
+    { property: 'toSorted' },
+    { property: 'throwIfAborted' },
+    { object: 'signal', property: 'reason' },
+    { object: 'AbortSignal', property: 'abort' },
+    { object: 'Array', property: 'fromAsync' },
+  ].map((restriction) => ({ ...restriction, message: MISSING_API_MESSAGE })),
+  ...['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map((property) => ({
+    property,
+    message: LOCALE_API_MESSAGE,
+  })),
+  ...['getFullYear', 'getMonth', 'getDate', 'getDay', 'getHours', 'getMinutes'].map((property) => ({
+    property,
+    message: 'Hermes keeps the old UTC offset after a time zone change. Use the clock service.',
+  })),
+];
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**/*.{ts,tsx}', 'e2e/**/*.ts'];
 
 module.exports = defineConfig([
@@ -81,7 +116,8 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
-      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'process', 'Buffer'],
+      'no-restricted-globals': ['error', ...restrictedGlobals],
+      'no-restricted-properties': ['error', ...restrictedProperties],
     },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
