@@ -7,6 +7,7 @@ import type { Language } from '@/core/language';
 import { createI18n } from '@/i18n/create-i18n';
 
 import { openApp, test } from '../fixtures';
+import { scaleText } from './scale-text';
 
 /** Covers the transitions, and the decoding of images and fonts. */
 const SETTLING_TIME_MS = 800;
@@ -25,11 +26,13 @@ interface Variant {
   device: typeof REGULAR_PHONE;
   colorScheme: 'light' | 'dark';
   language: Language;
+  fontScale?: number;
 }
 
 const DEFAULT_VARIANT: Variant = { device: REGULAR_PHONE, colorScheme: 'light', language: 'en' };
 const FURTHER_VARIANTS: Record<string, Partial<Variant>> = {
   small: { device: SMALL_PHONE },
+  'large-text': { fontScale: 2 },
   dark: { colorScheme: 'dark' },
   ja: { language: 'ja' },
   'zh-Hans': { language: 'zh-Hans' },
@@ -58,6 +61,7 @@ function defineScreenshot(name: string, state: ScreenState, variant: Variant) {
     await openApp(page, `${route}?${LANGUAGE_PARAMETERS[variant.language]}&${parameters}`);
     await page.evaluate(() => globalThis.preview.services.loadStampGraphics().then(() => true));
     await state.prepare?.(page, createI18n(variant.language).t);
+    if (variant.fontScale !== undefined) await scaleText(page, variant.fontScale);
     await page.mouse.move(0, 0);
     await page.waitForTimeout(SETTLING_TIME_MS);
 
