@@ -37,6 +37,15 @@ it('appends a new preset, also after a deletion', async () => {
   expect(getPresetIds(store)).toEqual(['b', 'a']);
 });
 
+it('reuses the parsed preset when another one changes', async () => {
+  const { store } = await createStoreWithPresets(['a', 'b']);
+  const [firstPreset] = getPresets(store);
+
+  updatePreset(store, 'b', { name: 'Depot' });
+
+  expect(getPresets(store)[0]).toBe(firstPreset);
+});
+
 it('reads every field back from SQLite', async () => {
   const { store, reopenStore } = await createStoreWithPresets(['a']);
   const changes = { name: '髙﨑𠮷 <b>A&B</b>', note: '"1"', coordinates: { lat: 35.6, lon: -0.1 } };

@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
-import type { Table } from 'tinybase/store';
-import { useTable } from 'tinybase/ui-react';
+import type { Store } from 'tinybase/store';
 import { z } from 'zod';
+import { createStore as createObservable, useStore, type StoreApi } from 'zustand';
 
 import { coordinatesSchema } from '@/core/location';
 
@@ -25,21 +24,45 @@ const presetSchema = z.object({
 
 export type SitePreset = z.infer<typeof presetSchema>;
 
-/** A row without a valid name is left out, but stays in the store. */
-function parsePresets(table: Table): SitePreset[] {
-  return Object.entries(table)
-    .flatMap(([id, row]) => presetSchema.safeParse({ ...row, id }).data ?? [])
-    .sort((left, right) => left.sortOrder - right.sortOrder);
+const observablePresetsByStore = new WeakMap<Store, StoreApi<SitePreset[]>>();
+
+/** Parses a row only when it changes. tinybase's `useTable` copies the table at every render. */
+function createObservablePresets(data: Store): StoreApi<SitePreset[]> {
+  const presetsById = new Map<string, SitePreset>();
+
+  /** A row without a valid name is left out, but stays in the store. */
+  function readRow(id: string): void {
+    const preset = presetSchema.safeParse({ ...data.getRow(TABLE_ID, id), id }).data;
+    if (preset === undefined) presetsById.delete(id);
+    else presetsById.set(id, preset);
+  }
+
+  function getSortedPresets(): SitePreset[] {
+    return [...presetsById.values()].sort((left, right) => left.sortOrder - right.sortOrder);
+  }
+
+  data.getRowIds(TABLE_ID).forEach(readRow);
+  const presets = createObservable(getSortedPresets);
+  data.addRowListener(TABLE_ID, null, (_data, _tableId, id) => {
+    readRow(id);
+    presets.setState(getSortedPresets(), true);
+  });
+  return presets;
 }
 
-/** Returns all presets in ascending `sortOrder`. */
+function getObservablePresets({ data }: AppStore): StoreApi<SitePreset[]> {
+  const presets = observablePresetsByStore.get(data) ?? createObservablePresets(data);
+  observablePresetsByStore.set(data, presets);
+  return presets;
+}
+
+/** Returns all presets in ascending `sortOrder`. Call it outside a transaction. */
 export function getPresets(store: AppStore): SitePreset[] {
-  return parsePresets(store.data.getTable(TABLE_ID));
+  return getObservablePresets(store).getState();
 }
 
 export function usePresets(): SitePreset[] {
-  const table = useTable(TABLE_ID, useAppStore().data);
-  return useMemo(() => parsePresets(table), [table]);
+  return useStore(getObservablePresets(useAppStore()));
 }
 
 /** Returns the texts that a search for a site covers. */
