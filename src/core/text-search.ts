@@ -27,6 +27,7 @@ const REPLACEMENTS = new Map(
     .split(' ')
     .map((pair) => pair.split(':') as [string, string]),
 );
+const REPLACED_CHARACTERS = new RegExp(`[${[...REPLACEMENTS.keys()].join('')}]`, 'gu');
 
 function convertToHiragana(katakana: string): string {
   return String.fromCharCode(katakana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET);
@@ -34,12 +35,12 @@ function convertToHiragana(katakana: string): string {
 
 /** Gives the same result for every way in which people type the same text. */
 function foldText(text: string): string {
-  const characters = text
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
-    .replace(KATAKANA, convertToHiragana);
-  return Array.from(characters, (character) => REPLACEMENTS.get(character) ?? character).join('');
+    .replace(KATAKANA, convertToHiragana)
+    .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS.get(character) ?? character);
 }
 
 /**
