@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
-import initializeCanvasKit, { type CanvasKit } from 'canvaskit-wasm/full';
-
 import { createStampGraphics, type StampFontName } from '@/stamp/stamp-fonts';
-import type { SkiaApi, StampGraphics } from '@/stamp/stamp-graphics';
+import type { StampGraphics } from '@/stamp/stamp-graphics';
+
+import { loadNodeSkia } from './load-node-skia';
 
 const FONT_PATHS: Record<StampFontName, string> = {
   interMedium: '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
@@ -17,11 +16,7 @@ const FONT_PATHS: Record<StampFontName, string> = {
 let graphicsPromise: Promise<StampGraphics> | null = null;
 
 async function createNodeGraphics(): Promise<StampGraphics> {
-  // Skia's Jest environment has already loaded CanvasKit.
-  const globals = globalThis as { CanvasKit?: CanvasKit };
-  globals.CanvasKit ??= await initializeCanvasKit();
-  // The package declares its types once per build format, and TypeScript treats them as distinct.
-  const skia = JsiSkApi(globals.CanvasKit) as unknown as SkiaApi;
+  const skia = await loadNodeSkia('premultiplied');
   return createStampGraphics(skia, (name) =>
     skia.Data.fromBytes(readFileSync(require.resolve(FONT_PATHS[name]))),
   );
