@@ -122,3 +122,48 @@ describe('lateLocation', () => {
     },
   );
 });
+
+describe('lateLocation of a press before a restarted watch has a fix', () => {
+  async function restartWatchAfter(stoppedDurationMs: number) {
+    const fixture = await startLocationFixture({ position: null });
+    await fixture.deliverFix();
+    fixture.service.stop();
+    await jest.advanceTimersByTimeAsync(stoppedDurationMs);
+    await fixture.startService();
+    return fixture;
+  }
+
+  it('has the position to which the phone moved while the watch was stopped', async () => {
+    const { service, deliverFix } = await restartWatchAfter(45_000);
+
+    const { lateLocation } = service.captureLocation();
+    await deliverFix(getCoordinatesAt(200));
+
+    expect(await lateLocation).toMatchObject({ position: getCoordinatesAt(200) });
+  });
+
+  it('does not settle on a second delivery of the earlier fix', async () => {
+    const { service, deliverFix } = await restartWatchAfter(45_000);
+
+    const { lateLocation } = service.captureLocation();
+    await deliverFix({ measuredAtMs: Date.now() - 45_000 });
+    await deliverFix(getCoordinatesAt(200));
+
+    expect(await lateLocation).toMatchObject({ position: getCoordinatesAt(200) });
+  });
+
+  it('has the earlier fix if no newer one arrives', async () => {
+    const { service } = await restartWatchAfter(45_000);
+
+    const { lateLocation } = service.captureLocation();
+    await jest.advanceTimersByTimeAsync(1500);
+
+    expect(await lateLocation).toMatchObject({ position: ORIGIN, address: AREA_ADDRESS });
+  });
+
+  it('is null if the watch was stopped for only 10 s', async () => {
+    const { service } = await restartWatchAfter(10_000);
+
+    expect(service.captureLocation().lateLocation).toBeNull();
+  });
+});

@@ -15,13 +15,16 @@ interface LateLocationSources {
   streetAddresses: StreetAddresses;
 }
 
-function waitForFix(tracker: LocationTracker): Promise<LocationFix | null> {
+function waitForNewerFix(
+  tracker: LocationTracker,
+  shutterFix: LocationFix | null,
+): Promise<LocationFix | null> {
   return new Promise((resolve) => {
     // Capture releases the tracker when it opens Preview, which can be before the fix arrives.
     const releaseTracker = tracker.acquire();
     const timer = setTimeout(() => finishWait(null), LATE_LOCATION_TIMEOUT_MS);
     const unsubscribe = tracker.state.subscribe(({ fix }) => {
-      if (fix !== null) finishWait(fix);
+      if (fix !== null && fix.measuredAtMs > (shutterFix?.measuredAtMs ?? 0)) finishWait(fix);
     });
 
     function finishWait(fix: LocationFix | null): void {
@@ -33,19 +36,20 @@ function waitForFix(tracker: LocationTracker): Promise<LocationFix | null> {
   });
 }
 
-/** Completes the location of a shutter press that had no fix, or `shutterFix` but no address. */
+/** Completes the location of a press whose `shutterFix` is null, unconfirmed or without address. */
 export async function waitForLateLocation(
   { services: { clock, gazetteer }, tracker, streetAddresses }: LateLocationSources,
   shutterFix: LocationFix | null,
   language: Language,
 ): Promise<LocationResult> {
   const deadlineMs = clock.getNowMs() + LATE_LOCATION_TIMEOUT_MS;
-  const fix = shutterFix ?? (await waitForFix(tracker));
+  const needsNewerFix = shutterFix === null || tracker.isFixUnconfirmed(shutterFix);
+  const lateFix = needsNewerFix ? await waitForNewerFix(tracker, shutterFix) : null;
   const remainingMs = deadlineMs - clock.getNowMs();
   // Timers stop while the app is suspended, so a much later fix can arrive before the timeout.
-  if (fix === null || (remainingMs < 0 && fix.measuredAtMs > deadlineMs)) {
-    return createResultWithoutFix(tracker.state.getState().access);
-  }
+  const isInTime = lateFix !== null && (remainingMs >= 0 || lateFix.measuredAtMs <= deadlineMs);
+  const fix = isInTime ? lateFix : shutterFix;
+  if (fix === null) return createResultWithoutFix(tracker.state.getState().access);
   const address =
     streetAddresses.findAddress(fix, language) ??
     (await lookUpAreaAddress(gazetteer, fix, language, Math.max(remainingMs, 0)));

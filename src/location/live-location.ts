@@ -75,7 +75,7 @@ export function createLiveLocation(
     const canImprove =
       fix === null
         ? access === 'granted' || access === null
-        : prefetcher.getAddress(fix, language).isPending;
+        : tracker.isFixUnconfirmed(fix) || prefetcher.getAddress(fix, language).isPending;
     return {
       location: getLocation(),
       lateLocation: canImprove

@@ -32,9 +32,7 @@ export interface LocationService {
   /** Watches the position and looks up its address in `language`. Shows no permission prompt. */
   start: (language: Language) => void;
   stop: () => void;
-  /** Reads the location access into `trackerState`. Never rejects. */
-  refreshAccess: () => Promise<void>;
-  /** Like `refreshAccess`, but shows the system prompt if the user has not been asked. */
+  /** Shows the system prompt if the OS allows it, and updates `trackerState`. Never rejects. */
   requestAccess: () => Promise<void>;
   /** Call it in the shutter handler, before the first `await`. */
   captureLocation: () => ShutterLocation;
@@ -94,7 +92,6 @@ export function createLocationService(options: LocationServiceOptions): Location
     liveLocation: liveLocation.state,
     start,
     stop,
-    refreshAccess: tracker.refreshAccess,
     requestAccess: tracker.requestAccess,
     captureLocation,
     resolveAddress: createAddressResolver(services, streetAddresses),

@@ -11,6 +11,8 @@ import { startPositionWatch } from './position-watch';
 const SEARCH_TIMEOUT_MS = 15_000;
 /** Android's quick settings switch location services without the app leaving the foreground. */
 const ACCESS_POLL_INTERVAL_MS = 5000;
+/** About the time of a walk to the next lot. */
+const MAX_WATCH_GAP_MS = 10_000;
 
 export interface TrackerState {
   /** Null until the first read. */
@@ -27,7 +29,8 @@ export interface LocationTracker {
   acquire: () => Unsubscribe;
   /** Applies the fix policy at this instant, which a late expiry timer may not have done. */
   getUsableFix: () => LocationFix | null;
-  refreshAccess: () => Promise<void>;
+  /** True if the phone may have moved after `fix`, while the watch was stopped. */
+  isFixUnconfirmed: (fix: LocationFix) => boolean;
   requestAccess: () => Promise<void>;
 }
 
@@ -44,6 +47,7 @@ export function createLocationTracker(services: TrackerServices): LocationTracke
   let referenceCount = 0;
   let stopAccessObserver: Unsubscribe | undefined;
   let stopWatch: Unsubscribe | undefined;
+  let watchStartedAtMs = 0;
   /** Fires when the fix expires or, without a fix, when the search times out. */
   let statusTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -80,9 +84,12 @@ export function createLocationTracker(services: TrackerServices): LocationTracke
     if (shouldWatch === isWatching) return;
     state.setState({ fix: getUsableFix(), isWatching: shouldWatch, hasSearchTimedOut: false });
     resetStatusTimer();
-    if (shouldWatch)
+    if (shouldWatch) {
+      watchStartedAtMs = clock.getNowMs();
       stopWatch = startPositionWatch(services, handleFix, () => void refreshAccess());
-    else stopWatch?.();
+    } else {
+      stopWatch?.();
+    }
   }
 
   async function updateAccess(readAccess: () => Promise<LocationAccess>): Promise<void> {
@@ -127,7 +134,7 @@ export function createLocationTracker(services: TrackerServices): LocationTracke
     state,
     acquire,
     getUsableFix,
-    refreshAccess,
+    isFixUnconfirmed: (fix) => watchStartedAtMs - fix.measuredAtMs > MAX_WATCH_GAP_MS,
     requestAccess: () => updateAccess(permissions.requestLocationAccess),
   };
 }

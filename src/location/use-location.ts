@@ -27,7 +27,7 @@ export function useLocationWatch(isVisible: boolean): void {
   }, [service, language, isVisible]);
 }
 
-/** Returns null until the watch or `refreshAccess` has read the access. */
+/** Returns null until `useLocationWatch` has read the access. */
 export function useLocationAccess(): LocationAccess | null {
   return useStore(useLocationService().trackerState, (state) => state.access);
 }
