@@ -22,7 +22,7 @@ function parsePoint(line: string, lineNumber: number): Point {
 
 function readPoints(filePath: string): Point[] {
   return readFileSync(filePath, 'utf8')
-    .split('\n')
+    .split(/\r\n?|\n/)
     .map((line) => line.trim())
     .flatMap((line, index) => (line === '' ? [] : [parsePoint(line, index + 1)]));
 }
