@@ -100,16 +100,19 @@ describe('certainty', () => {
   });
 
   it('lets cities of one name in two states compete', async () => {
-    const twins = [
+    const sameNamePlaces = [
       createPlace('Texarkana', 0),
       createPlace('Texarkana', 0.1, { region: 'Arkansas' }),
     ];
-    expect(await getAddress({ places: twins }, 0.04)).toBe('Near Texarkana, Texas');
+    expect(await getAddress({ places: sameNamePlaces }, 0.04)).toBe('Near Texarkana, Texas');
   });
 
   it('prefers a large city to a closer village', async () => {
-    const unequal = [createPlace('Austin', 0), createPlace('Volente', 0.06, { radiusM: 1000 })];
-    expect(await getAddress({ places: unequal }, 0.04)).toBe('Austin, Texas');
+    const unequalPlaces = [
+      createPlace('Austin', 0),
+      createPlace('Volente', 0.06, { radiusM: 1000 }),
+    ];
+    expect(await getAddress({ places: unequalPlaces }, 0.04)).toBe('Austin, Texas');
   });
 });
 
@@ -131,8 +134,10 @@ describe('national borders', () => {
   });
 
   it('takes the first of two overlapping countries', async () => {
-    const overlapping = [createArea('MEX', 0, 1), createArea('USA', -1, 1)];
-    expect(await getAddress({ countries: overlapping, places }, 0.002)).toBe('Juárez, Mexico');
+    const overlappingCountries = [createArea('MEX', 0, 1), createArea('USA', -1, 1)];
+    expect(await getAddress({ countries: overlappingCountries, places }, 0.002)).toBe(
+      'Juárez, Mexico',
+    );
   });
 });
 

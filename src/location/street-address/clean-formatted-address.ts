@@ -38,8 +38,9 @@ function removePointsOfInterest(segments: string[], parts: AddressParts): string
   if (isoCountryCode === 'JP' && isWholeAddress) {
     return [firstSegment.replace(JAPANESE_BUILDING_NAME, '$1')];
   }
-  if (street === null || name !== firstSegment || name === street || /\d/.test(name))
+  if (street === null || name !== firstSegment || name === street || /\d/.test(name)) {
     return segments;
+  }
   // `name` may be the street itself in another spelling, such as "Oak St" for "Oak Street".
   const [streetPrefix = street] = street.split(' ');
   const hasStreetSegment = otherSegments.some((segment) => segment.includes(`${streetPrefix} `));

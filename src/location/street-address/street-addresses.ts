@@ -58,8 +58,9 @@ export function createStreetAddresses(options: StreetAddressOptions): StreetAddr
   function isRequestNeeded(position: GeoPosition, language: Language): boolean {
     // A displacement within the accuracy is measurement noise.
     const movementM = Math.min(Math.max(position.accuracyM ?? 0, MIN_MOVEMENT_M), ADDRESS_RADIUS_M);
-    if (lastZeroResult !== null && getDistanceM(lastZeroResult, position) <= movementM)
+    if (lastZeroResult !== null && getDistanceM(lastZeroResult, position) <= movementM) {
       return false;
+    }
     return cache.findAddress({ ...position, language }, movementM) === null;
   }
 
