@@ -1,4 +1,5 @@
-import { useNavigation, useRouter } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import { useState, type RefObject } from 'react';
 
 import { getErrorCode, type AppErrorCode } from '@/core/app-error';
@@ -22,14 +23,13 @@ interface Shutter {
   /** The reason that the last press gave no photo. */
   errorCode: AppErrorCode | null;
   dismissError: () => void;
-  /** The result of the last photo for which Preview did not open. */
+  /** The result of the last photo that Preview did not report. */
   settledJob: SettledJob | null;
 }
 
 export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
   const { clock, haptics } = useServices();
   const navigation = useNavigation();
-  const router = useRouter();
   const store = useAppStore();
   const cameraStore = useCameraStore();
   const saveQueue = useSaveQueue();
@@ -42,11 +42,12 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
 
   async function showResult(jobId: string): Promise<void> {
     // Preview must not interrupt a screen that the user opened during the exposure.
-    if (!isContinuousCaptureEnabled && navigation.isFocused()) {
-      router.navigate({ pathname: '/preview', params: { jobId } });
-      return;
-    }
+    const shouldOpenPreview = !isContinuousCaptureEnabled && navigation.isFocused();
+    // Unlike `router.navigate`, `dispatch` changes the focus before the job can settle.
+    if (shouldOpenPreview) navigation.dispatch(CommonActions.navigate('preview', { jobId }));
     const job = await saveQueue.waitForSaveJob(jobId);
+    // Preview reports the result, unless the user has already left it.
+    if (shouldOpenPreview && !navigation.isFocused()) return;
     if (job?.status === 'failed') haptics.playEffect('error');
     setSettledJob(job);
   }
