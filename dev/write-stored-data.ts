@@ -2,7 +2,7 @@ import type { Databases } from '@/services/database';
 import { openAppStore } from '@/store/app-store';
 import { getEntitlement, setEntitlement } from '@/store/entitlement';
 import { addPreset, updatePreset, type SitePreset } from '@/store/presets';
-import { setSavedCount } from '@/store/saved-count';
+import { clearDueInterstitial, setSavedCount } from '@/store/saved-count';
 import { updateSettings, type Settings } from '@/store/settings';
 
 export type StoredSite = Pick<SitePreset, 'name'> &
@@ -31,6 +31,7 @@ export async function writeStoredData(databases: Databases, data: StoredData): P
     ...settings,
   });
   setSavedCount(store, savedCount);
+  clearDueInterstitial(store);
   setEntitlement(store, { ...getEntitlement(store), isPlus });
   await store.flush();
   store.close();

@@ -1,9 +1,13 @@
 const PHOTOS_PER_INTERSTITIAL = 5;
 
-/** A missed interstitial is not shown after a later photo. */
+/**
+ * An interstitial is due from each multiple of `PHOTOS_PER_INTERSTITIAL` until it is shown, because
+ * a photo can reach the library after its Preview has closed. Missed ones do not accumulate.
+ */
 export function isInterstitialDue(
   savedCount: number,
   savedCountAtLastInterstitial: number,
 ): boolean {
-  return savedCount % PHOTOS_PER_INTERSTITIAL === 0 && savedCount !== savedCountAtLastInterstitial;
+  const latestMultiple = savedCount - (savedCount % PHOTOS_PER_INTERSTITIAL);
+  return latestMultiple > savedCountAtLastInterstitial;
 }

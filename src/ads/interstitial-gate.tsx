@@ -6,16 +6,16 @@ import { useCapabilities } from '@/entitlement/use-tier';
 import { useServices } from '@/services/services';
 import { useAppStore } from '@/store/app-store';
 import {
-  setSavedCountAtLastInterstitial,
+  clearDueInterstitial,
+  useSavedCount,
   useSavedCountAtLastInterstitial,
-} from '@/store/last-interstitial';
-import { getSavedCount } from '@/store/saved-count';
+} from '@/store/saved-count';
 
 import { isInterstitialDue } from './ad-cadence';
 
 interface InterstitialGateProps {
-  /** Whether the library has accepted, and `savedCount` includes, the route's photo. */
-  isPhotoSaved: boolean;
+  /** While true, the route is left without an ad, and a due one stays due. */
+  isDisabled: boolean;
   children: ReactNode;
 }
 
@@ -26,26 +26,25 @@ interface InterstitialGateProps {
  * The route must keep iOS's default swipe, which react-native-screens cancels as it begins. With
  * `fullScreenGestureEnabled` or `animationMatchesGesture`, the swipe would reveal Capture first.
  */
-export function InterstitialGate({ isPhotoSaved, children }: InterstitialGateProps): ReactNode {
+export function InterstitialGate({ isDisabled, children }: InterstitialGateProps): ReactNode {
   const { ads } = useServices();
   const { hasAds } = useCapabilities();
   const store = useAppStore();
   const navigation = useNavigation();
   const router = useRouter();
   const [adView, setAdView] = useState<ReactNode>(null);
-  const savedCount = getSavedCount(store);
-  const isDue = isInterstitialDue(savedCount, useSavedCountAtLastInterstitial());
+  const isDue = isInterstitialDue(useSavedCount(), useSavedCountAtLastInterstitial());
 
   async function showAdThenLeave(leaveAction: NavigationAction): Promise<void> {
     // This also ends the prevention, so a swipe or Android Back closes the ad.
-    setSavedCountAtLastInterstitial(store, savedCount);
+    clearDueInterstitial(store);
     const outcome = await ads.showInterstitial(setAdView).catch(() => 'loadFailed' as const);
     if (!navigation.isFocused()) return;
     if (outcome === 'plusRequested') router.replace('/plus');
     else navigation.dispatch(leaveAction);
   }
 
-  usePreventRemove(hasAds && isPhotoSaved && isDue, ({ data }) => {
+  usePreventRemove(hasAds && isDue && !isDisabled, ({ data }) => {
     void showAdThenLeave(data.action);
   });
 

@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/unsubscribe';
 import type { AppStore } from '@/store/app-store';
 import { getEntitlement, setEntitlement } from '@/store/entitlement';
+import { clearDueInterstitial } from '@/store/saved-count';
 
 export const QUERY_TIMEOUT_MS = 10_000;
 /** Longer than a query, because iOS can ask the user to sign in. */
@@ -21,7 +22,7 @@ export interface PurchaseState {
 export type PurchaseOutcome =
   PurchaseResult['status'] | 'declined' | 'restored' | 'nothingToRestore' | 'billingUnavailable';
 
-/** Keeps the stored entitlement in step with the billing service. No method rejects. */
+/** Keeps the stored entitlement synchronized with the billing service. No method rejects. */
 export interface PurchaseManager {
   state: StoreApi<PurchaseState>;
   /** Queries the ownership now and at each return to the foreground, since a refund has no event. */
@@ -58,6 +59,8 @@ export function createPurchaseManager({
     if (entitlement.isPlus === purchased && entitlement.transactionId === transactionId) return;
     const verifiedAt = new Date(clock.getNowMs()).toISOString();
     setEntitlement(store, { isPlus: purchased, productId, transactionId, verifiedAt });
+    // After a refund, no ad follows the photos that were saved with Plus.
+    if (!purchased) clearDueInterstitial(store);
   }
 
   /** Resolves with null if `request` rejects or times out. */

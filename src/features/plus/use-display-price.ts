@@ -6,7 +6,7 @@ export type PriceState =
   { status: 'loading' } | { status: 'ready'; displayPrice: string } | { status: 'failed' };
 
 export function useDisplayPrice(): { price: PriceState; reloadPrice: () => void } {
-  const { fetchDisplayPrice } = usePurchaseManager();
+  const { fetchDisplayPrice, state } = usePurchaseManager();
   const [price, setPrice] = useState<PriceState>({ status: 'loading' });
 
   useEffect(() => {
@@ -15,6 +15,14 @@ export function useDisplayPrice(): { price: PriceState; reloadPrice: () => void 
       setPrice(displayPrice === null ? { status: 'failed' } : { status: 'ready', displayPrice });
     });
   }, [fetchDisplayPrice, price.status]);
+
+  // A later billing response removes the error message, which would leave Retry unexplained.
+  useEffect(() => {
+    if (price.status !== 'failed') return undefined;
+    return state.subscribe(({ isBillingUnavailable }) => {
+      if (!isBillingUnavailable) setPrice({ status: 'loading' });
+    });
+  }, [state, price.status]);
 
   return { price, reloadPrice: () => setPrice({ status: 'loading' }) };
 }

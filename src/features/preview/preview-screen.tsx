@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InterstitialGate } from '@/ads/interstitial-gate';
+import { isUnsavedJob } from '@/photo/queue/save-job';
 import { useSaveJob } from '@/photo/queue/use-save-queue';
 import { MessageView } from '@/ui/message-view';
 import { Footer, Screen } from '@/ui/screen';
@@ -31,7 +32,7 @@ export function PreviewScreen(): ReactNode {
   const job = useSaveJob(jobId);
   if (job === null) return <UnavailablePreview />;
   return (
-    <InterstitialGate key={job.id} isPhotoSaved={job.status === 'saved'}>
+    <InterstitialGate key={job.id} isDisabled={isUnsavedJob(job)}>
       <JobPreview job={job} />
     </InterstitialGate>
   );

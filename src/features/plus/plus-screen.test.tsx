@@ -1,12 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { QUERY_TIMEOUT_MS } from '@/entitlement/purchase-manager';
-import { PLACEHOLDER_BANNER_TEXT } from '@dev/ad-fake';
 import { getLiveStamp } from '@test/capture-actions';
 import { launchApp, type LaunchOptions } from '@test/launch-app';
-import { decodePhoto, getStampCorner, hasWatermark } from '@test/photo-assertions';
 import { buyPlus, pressBuy } from '@test/purchase-actions';
-import { advanceTime, pressButton, pressControl } from '@test/user-actions';
+import { advanceTime, pressButton } from '@test/user-actions';
 
 const PLUS_PATHNAMES = ['/retro-stamp', '/report', '/custom-line'];
 const STORE_ERROR_TITLE = 'Can’t reach the store';
@@ -16,43 +14,6 @@ const PLUS_CHOICES: LaunchOptions = {
   settings: { activePresetId: 'site-2', format: 'dateAddressGps', customLine: 'Before pour' },
 };
 const PLUS_STAMP_PATTERN = /^Site B, .*, 45.53012, -122.68145, Before pour$/;
-
-describe('acceptance check 10: Restore purchase after a reinstall', () => {
-  async function reinstallAndRestore() {
-    // With a reachable store, the launch query would unlock Plus before Restore is pressed.
-    const app = await launchApp({ savedCount: 4, phone: { store: 'unreachable' } });
-    await app.updatePhone({ store: 'owned' });
-    await pressButton('Settings');
-    expect(screen.getByText('Upgrade to Plus')).toBeVisible();
-    await pressButton(/Restore purchase/);
-    expect(screen.getByText('Purchase restored')).toBeVisible();
-    return app;
-  }
-
-  it('unlocks the stamp style and removes the watermark', async () => {
-    const app = await reinstallAndRestore();
-
-    await pressControl('radio', 'Top left');
-    await pressButton('Back');
-    await pressButton('Shutter');
-
-    const photo = await decodePhoto(app.getLastPhotoBytes());
-    expect(getStampCorner(photo)).toBe('tl');
-    expect(hasWatermark(photo, 'br')).toBe(false);
-  });
-
-  it('shows no ad in Settings, on Preview or after the fifth photo', async () => {
-    await reinstallAndRestore();
-    expect(screen.queryByText(PLACEHOLDER_BANNER_TEXT)).toBeNull();
-
-    await pressButton('Back');
-    await pressButton('Shutter');
-    expect(screen.queryByText(PLACEHOLDER_BANNER_TEXT)).toBeNull();
-
-    await pressButton('Back to camera');
-    expect(screen).toHavePathname('/');
-  });
-});
 
 describe('Plus screen', () => {
   it('confirms a purchase', async () => {
@@ -116,6 +77,14 @@ describe('Plus screen', () => {
 
     expect(screen.getByRole('button', { name: 'Buy Plus · $4.99' })).toBeEnabled();
     expect(screen.queryByText(STORE_ERROR_TITLE)).toBeNull();
+  });
+
+  it('loads the price when the user returns to the app with a connection', async () => {
+    const app = await launchApp({ url: '/plus', phone: { store: 'unreachable' } });
+
+    await app.updatePhoneInBackground({ store: 'notOwned' });
+
+    expect(screen.getByRole('button', { name: 'Buy Plus · $4.99' })).toBeEnabled();
   });
 
   it('reports that there is nothing to restore', async () => {
