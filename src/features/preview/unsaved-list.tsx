@@ -42,7 +42,7 @@ export function UnsavedList({ jobs, onOpenMenu }: UnsavedListProps): ReactNode {
       data={jobs}
       renderItem={({ item }) => <UnsavedRow job={item} onOpenMenu={() => onOpenMenu(item.id)} />}
       ListHeaderComponent={<ListHeader jobs={jobs} />}
-      // Each row decodes a full-size photo, so few are rendered outside the viewport.
+      // Each row reads a photo of several megabytes, so few are rendered outside the viewport.
       windowSize={3}
       contentContainerStyle={styles.content}
     />

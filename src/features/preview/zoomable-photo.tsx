@@ -52,7 +52,7 @@ export function ZoomablePhoto({ job }: { job: SaveJob }): ReactNode {
         <JobImage
           job={job}
           contentFit="contain"
-          allowDownscaling={!shouldDecodeAtFullSize(output)}
+          isFullSize={shouldDecodeAtFullSize(output)}
           style={[{ width, height }, isAwaitingOutput && styles.dimmed]}
         />
       </ResumableZoom>
