@@ -1,15 +1,26 @@
-import { FIX } from '@test/reliability/captures';
-import { createQueueFixture } from '@test/reliability/queue-fixture';
+import type { PhotoDetails } from '@/photo/photo-details';
+import { createDetails, FIX, SOURCE_SIZE } from '@test/reliability/captures';
 
 import { getCaptureRecord } from './capture-record';
 import type { SavedJob } from './save-job';
 
-it('describes a saved photo', async () => {
-  const app = await createQueueFixture();
+const OUTPUT_FILE = { uri: 'file:///1.jpg', byteCount: 1 };
 
-  const id = await app.processPhoto({ location: FIX, deviceOrientation: 90 });
+function createSavedJob(details: Partial<PhotoDetails> = {}): SavedJob {
+  return {
+    status: 'saved',
+    id: 'job-1',
+    sequenceNumber: 1,
+    assetId: 'asset-1',
+    details: { ...createDetails(0), ...details },
+    output: { ...OUTPUT_FILE, isStamped: true, size: SOURCE_SIZE },
+  };
+}
 
-  expect(getCaptureRecord(app.getJob(id) as SavedJob)).toEqual({
+it('describes a saved photo', () => {
+  const job = createSavedJob({ location: FIX, deviceOrientation: 90 });
+
+  expect(getCaptureRecord(job)).toEqual({
     takenAt: { local: '2026-03-14T09:26:53', millisecond: 589, utcOffsetMinutes: 0 },
     lat: 45.53012,
     lon: -122.68145,
@@ -24,12 +35,10 @@ it('describes a saved photo', async () => {
   });
 });
 
-it('has no position or address if location access is denied', async () => {
-  const app = await createQueueFixture();
+it('has no position or address if location access is denied', () => {
+  const job = createSavedJob({ location: { status: 'denied' } });
 
-  const id = await app.processPhoto({ location: { status: 'denied' } });
-
-  expect(getCaptureRecord(app.getJob(id) as SavedJob)).toMatchObject({
+  expect(getCaptureRecord(job)).toMatchObject({
     lat: null,
     lon: null,
     accuracyM: null,
@@ -38,11 +47,8 @@ it('has no position or address if location access is denied', async () => {
   });
 });
 
-it('is null for a photo that was saved without its stamp', async () => {
-  const app = await createQueueFixture();
-  app.failEffect('render', 'renderFailed');
+it('is null for a photo that was saved without its stamp', () => {
+  const job: SavedJob = { ...createSavedJob(), output: { ...OUTPUT_FILE, isStamped: false } };
 
-  const job = await app.queue.saveWithoutStamp(await app.processPhoto());
-
-  expect(getCaptureRecord(job as SavedJob)).toBeNull();
+  expect(getCaptureRecord(job)).toBeNull();
 });

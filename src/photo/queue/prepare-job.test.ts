@@ -4,7 +4,7 @@ import type { LocationResult } from '@/core/location';
 import { FIX } from '@test/reliability/captures';
 import { createQueueFixture, type QueueFixture } from '@test/reliability/queue-fixture';
 
-import { LATE_LOCATION_TIMEOUT_MS } from './prepare-job';
+import { MAX_LOCATION_WAIT_MS } from './prepare-job';
 
 let app: QueueFixture;
 
@@ -99,7 +99,7 @@ it('saves the photo if lateLocation never settles', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   await enqueueWithPendingLocation();
 
-  jest.advanceTimersByTime(LATE_LOCATION_TIMEOUT_MS);
+  jest.advanceTimersByTime(MAX_LOCATION_WAIT_MS);
   await app.waitUntilIdle();
 
   expect(app.getLibraryIndexes()).toEqual([0]);

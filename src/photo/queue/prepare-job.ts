@@ -6,7 +6,7 @@ import type { QueueDependencies } from './queue-dependencies';
 import { tryOperation } from './try-operation';
 
 /** Longer than the caller's own wait for a fix. It keeps a defect there from blocking the queue. */
-export const LATE_LOCATION_TIMEOUT_MS = 5000;
+export const MAX_LOCATION_WAIT_MS = 5000;
 
 /** Moves the source out of the cache, which the OS can purge. */
 export async function moveSource(
@@ -33,7 +33,7 @@ async function addLateLocation(
   lateLocation: Promise<LocationResult> | null,
 ): Promise<void> {
   if (lateLocation === null) return;
-  const location = await runWithTimeout('lateLocation', LATE_LOCATION_TIMEOUT_MS, lateLocation);
+  const location = await runWithTimeout('lateLocation', MAX_LOCATION_WAIT_MS, lateLocation);
   const job = repository.getSavingJob(id);
   if (job.nextStep === 'stamp' && getPosition(location) !== null) {
     repository.setJob({ ...job, details: { ...job.details, location } });
