@@ -326,7 +326,7 @@ export const errorsMessages = defineMessages<ErrorMessages>({
     },
     databaseUnreadable: {
       title: '데이터를 열 수 없습니다',
-      body: '현장, 설정, 저장 전 사진은 변경되지 않았습니다. 다시 시도하세요. 계속되면 휴대폰을 재시작하거나 앱을 업데이트하세요.',
+      body: '현장, 설정, 저장되지 않은 사진은 그대로 있습니다. 다시 시도하세요. 계속되면 휴대폰을 재시작하거나 앱을 업데이트하세요.',
     },
     databaseSaveFailed: {
       title: '변경 사항이 아직 저장되지 않았습니다',

@@ -33,7 +33,7 @@ export const previewMessages = defineMessages({
     degraded: {
       noFix: '測位できず、現在地なしでスタンプしました',
       denied: '位置情報がオフのため、現在地は入りません',
-      geocodeFailed: '住所が不明のため、住所は入りません',
+      geocodeFailed: '住所を取得できず、住所なしでスタンプしました',
     },
     stampedPhoto: 'スタンプ入りの写真：{{stampText}}',
     unstampedPhoto: 'スタンプなしの写真',

@@ -43,7 +43,7 @@ export const unsavedMessages = defineMessages({
     saved_one: '写真を保存しました',
     saved_other: '{{count}}枚を保存しました',
     stillUnsaved_one: 'まだ保存できません',
-    stillUnsaved_other: '{{count}}枚がまだ保存できません',
+    stillUnsaved_other: '{{count}}枚はまだ保存できません',
     discarded: '写真を破棄しました',
     emptyTitle: '未保存の写真なし',
     emptyBody: 'ライブラリに保存できなかった写真は、ここに保管されます。',
@@ -71,7 +71,7 @@ export const unsavedMessages = defineMessages({
     emptyBody: '无法存入相册的照片会暂存在这里。',
   },
   ko: {
-    title: '저장 전 사진',
+    title: '저장되지 않은 사진',
     introduction: '이 사진들은 이 앱에만 있습니다. 저장하거나 버릴 때까지 보관됩니다.',
     recoveredTitle: '복구된 사진',
     recoveredCause: '촬영 시각을 알 수 없습니다',
@@ -89,7 +89,7 @@ export const unsavedMessages = defineMessages({
     stillUnsaved_one: '아직 저장하지 못했습니다',
     stillUnsaved_other: '{{count}}장을 아직 저장하지 못했습니다',
     discarded: '사진을 버렸습니다',
-    emptyTitle: '저장 전 사진이 없습니다',
+    emptyTitle: '저장되지 않은 사진이 없습니다',
     emptyBody: '앨범에 저장하지 못한 사진은 여기에 보관됩니다.',
   },
 });
