@@ -8,7 +8,7 @@ import { SAMPLE_LOCATIONS } from './sample-locations';
 
 export const fakePhoneSchema = z.object({
   orientation: z.literal(DEVICE_ORIENTATIONS).default(0),
-  scene: z.enum(['roof', 'street', 'skyline']).default('roof'),
+  scene: z.enum(['roof', 'street', 'skyline']).default('street'),
   camera: z.enum(['working', 'starting', 'startFails', 'captureFails']).default('working'),
   cameraPermission: z.enum(['granted', 'undetermined', 'denied']).default('granted'),
   locationAccess: z
