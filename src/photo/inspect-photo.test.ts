@@ -7,6 +7,7 @@ import {
 } from '@test/photo-fixtures';
 import sharp from 'sharp';
 
+import { encodeUtf8 } from './container/bytes';
 import { createSegment, replaceAppSegments, SEGMENT_TYPES } from './container/jpeg-segments';
 import { EXIF_TAGS, GPS_TAGS, IMAGE_TAGS } from './metadata/exif-tag-ids';
 import {
@@ -18,6 +19,7 @@ import {
 } from './metadata/tiff-encoder';
 
 const SIZE = { width: 64, height: 48 };
+const GPS_STATUS_TAG = 0x09;
 const CREATE_DATE_FIELD: TiffField = [
   EXIF_TAGS.dateTimeDigitized,
   encodeText('2022:02:02 02:02:02'),
@@ -151,7 +153,10 @@ describe('position', () => {
     ['33,30.0S', '0,15.0W'],
     ['33,30,0S', '0,15,0W'],
     ['-33.5', '-0.25'],
+    ['\u221233.5', '\u22120.25'],
     ['S 33.5', 'W 0.25'],
+    ['33.5 South', '0.25 West'],
+    ['33° 30′ 0″ S', '0° 15′ 0″ W'],
     ['33/1 30/1 0/1 S', '0/1 15/1 0/0 W'],
   ])('is read from XMP as %s and %s', async (lat, lon) => {
     const info = await inspectFixture({
@@ -159,6 +164,31 @@ describe('position', () => {
     });
 
     expect(info.position).toMatchObject({ lat: -33.5, lon: -0.25 });
+  });
+
+  it('is north and east for unsigned decimal degrees in XMP', async () => {
+    const xmp = { 'exif:GPSLatitude': '33.5', 'exif:GPSLongitude': '+0.25' };
+
+    expect((await inspectFixture({ xmp })).position).toMatchObject({ lat: 33.5, lon: 0.25 });
+  });
+
+  it.each([
+    ['minutes but no hemispheres', '33,26.934', '70,40.158'],
+    ['a decimal comma in the minutes', '48,51,4980N', '2,17,6700E'],
+    ["another language's hemisphere", '33.4489 S', '70.6693 O'],
+  ])('is null when XMP has %s', async (_, lat, lon) => {
+    const xmp = { 'exif:GPSLatitude': lat, 'exif:GPSLongitude': lon };
+
+    expect((await inspectFixture({ xmp })).position).toBeNull();
+  });
+
+  it.each<[string, TiffField]>([
+    ['the receiver had lost its fix', [GPS_STATUS_TAG, encodeText('V')]],
+    ['it uses the Tokyo datum', [GPS_TAGS.mapDatum, encodeText('TOKYO')]],
+  ])('is null when %s', async (_, field) => {
+    const info = await inspectFixture({ position: { lat: 2, lon: 2 }, fields: { gps: [field] } });
+
+    expect(info.position).toBeNull();
   });
 
   it('prefers EXIF to XMP', async () => {
@@ -176,6 +206,8 @@ describe('position', () => {
     ['0/0 rationals', createGpsFields('0/0 0/0 0/0', 'N', 'E')],
     ["overwritten with NULs by Android's picker", createGpsFields('0/0 0/0 0/0', '\0', '\0')],
     ['without hemispheres', createGpsFields('33/1 30/1 0/1', null, null)],
+    ['with exchanged hemispheres', createGpsFields('33/1 30/1 0/1', 'W', 'N')],
+    ['with over 60 seconds', createGpsFields('33/1 26/1 56040/1', 'S', 'W')],
     ['out of range', createGpsFields('200/1 0/1 0/1', 'N', 'E')],
     ['divided by zero', createGpsFields('33/1 30/0 0/1', 'N', 'E')],
   ])('is null when GPS is %s', async (_, gps) => {
@@ -209,6 +241,16 @@ describe('invalid metadata', () => {
     });
 
     expect(info.takenAt?.local).toBe('2021-01-01T01:01:01');
+  });
+
+  it('reads XMP that ends with a NUL', async () => {
+    const segment = createSegment(SEGMENT_TYPES.xmp, encodeUtf8(`${createXmpPacket(XMP_DATE)}\0`));
+
+    const info = await readPhotoMetadata(
+      replaceAppSegments(await createJpegFixture({ size: SIZE }), [segment]),
+    );
+
+    expect(info.takenAt?.local).toBe('2023-03-03T03:03:03');
   });
 
   it('accepts a photo whose EXIF is unreadable', async () => {

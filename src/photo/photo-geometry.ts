@@ -1,6 +1,6 @@
 import type { Size } from '@/core/geometry';
 
-import type { HeifContainer, ImageContainer } from './container/image-container';
+import type { ImageContainer } from './container/image-container';
 
 export const EXIF_ORIENTATION_NORMAL = 1;
 /** Orientations 5 to 8 exchange the width and the height. */
@@ -30,22 +30,4 @@ export function limitSize({ width, height }: Size, maxLongEdgePx: number): Size 
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };
-}
-
-/**
- * Returns the orientation that is left to apply after the OS converted a HEIF file. Every decoder
- * applies the container's rotation, but only some apply one that is in EXIF alone. The converted
- * shape reveals a skipped quarter turn; a skipped half turn cannot be detected.
- */
-export function getOrientationAfterConversion(
-  container: HeifContainer,
-  exifOrientation: number,
-  convertedSize: Size,
-): number {
-  const isLandscape = ({ width, height }: Size): boolean => width > height;
-  const isSideways =
-    isLandscape(convertedSize) !== isLandscape(getUprightSize(container, exifOrientation));
-  return container.quarterTurnCount === null && isSideways
-    ? exifOrientation
-    : EXIF_ORIENTATION_NORMAL;
 }

@@ -9,6 +9,8 @@ import { createDetailsFixture, createPipelineFixture, stampFixture } from '@test
 import sharp from 'sharp';
 
 import { concatBytes, encodeUtf8 } from './container/bytes';
+import { readExifOrientation } from './metadata/camera-tags';
+import { readExifTags } from './metadata/photo-tags';
 import { stampPhoto } from './stamp-photo';
 
 describe('formats that Skia decodes', () => {
@@ -87,61 +89,72 @@ describe.each(['jpeg', 'png', 'webp'] as const)('a Display P3 %s', (format) => {
 
 describe('formats that only the OS decodes', () => {
   /** AVIF shares its container with HEIC, which sharp cannot encode. */
-  async function createRotatedHeif() {
+  async function createHeif(orientation: number) {
     const stored = sharp(await createJpegFixture({ size: { width: 64, height: 48 } }));
     return stored
       .withExif({ IFD0: { Model: 'iPhone 15' } })
-      .withMetadata({ orientation: 6 })
+      .withMetadata({ orientation })
       .avif({ effort: 0 })
       .toBuffer();
   }
 
-  /** Stamps `heif` on a phone whose decoder turns it into `convertedJpeg`. */
-  async function stampHeif(heif: Uint8Array, convertedJpeg: Uint8Array) {
-    const { services, sourceUri } = await createPipelineFixture(heif);
-    services.imageConverter.convertToJpeg = async () => {
-      const uri = services.files.getUri('temporary', 'converted.jpg');
-      await services.files.writeBytes(uri, convertedJpeg);
-      return { uri, size: await sharp(convertedJpeg).metadata() };
-    };
-    const { bytes } = await stampPhoto(services, sourceUri, createDetailsFixture());
-    return { bytes, files: services.files };
+  async function createHeifWithExifOnly(orientation: number) {
+    const heif = await createHeif(orientation);
+    return Buffer.from(heif.toString('latin1').replace(/irot|imir/g, 'free'), 'latin1');
   }
 
-  const createUprightJpeg = () => createJpegFixture({ size: { width: 480, height: 640 } });
+  const createUprightJpeg = () => createJpegFixture();
 
-  it('does not rotate the converted image again', async () => {
-    const { bytes } = await stampHeif(await createRotatedHeif(), await createUprightJpeg());
+  /** `decode` replaces the OS decoder, and receives the EXIF Orientation of its input file. */
+  async function stampHeif(
+    heif: Uint8Array,
+    decode: (exifOrientation: number) => Promise<Uint8Array> = createUprightJpeg,
+  ) {
+    const { services, sourceUri } = await createPipelineFixture(heif);
+    const { files } = services;
+    services.imageConverter.convertToJpeg = async (inputUri) => {
+      const jpeg = await decode(readExifOrientation(readExifTags(await files.readBytes(inputUri))));
+      const uri = files.getUri('temporary', 'converted.jpg');
+      await files.writeBytes(uri, jpeg);
+      return { uri, size: await sharp(jpeg).metadata() };
+    };
+    const { bytes } = await stampPhoto(services, sourceUri, createDetailsFixture());
+    return { bytes, files };
+  }
 
-    expect(getCornerColors(await decodePhoto(bytes))).toEqual(CORNER_COLORS);
+  describe.each([2, 3, 6])('with Orientation %i', (exifOrientation) => {
+    const createStoredJpeg = () => createJpegFixture({ exifOrientation });
+
+    it("are not transformed again after the OS applied the container's transform", async () => {
+      const { bytes } = await stampHeif(await createHeif(exifOrientation));
+
+      expect(getCornerColors(await decodePhoto(bytes))).toEqual(CORNER_COLORS);
+    });
+
+    it.each([
+      ['applies', (value: number) => (value === 1 ? createStoredJpeg() : createUprightJpeg())],
+      ['ignores', createStoredJpeg],
+    ])('are upright if the OS %s an orientation that only EXIF states', async (_, decode) => {
+      const { bytes } = await stampHeif(await createHeifWithExifOnly(exifOrientation), decode);
+
+      expect(getCornerColors(await decodePhoto(bytes))).toEqual(CORNER_COLORS);
+    });
   });
 
-  it.each([
-    ['applied', createUprightJpeg],
-    ['ignored', () => createJpegFixture({ exifOrientation: 6 })],
-  ])('is upright when the OS %s a rotation that only EXIF states', async (_, createConverted) => {
-    const heif = await createRotatedHeif();
-    heif.write('free', heif.indexOf('irot'));
-
-    const { bytes } = await stampHeif(heif, await createConverted());
-
-    expect(getCornerColors(await decodePhoto(bytes))).toEqual(CORNER_COLORS);
-  });
-
-  it('takes the camera tags from the original', async () => {
-    const { bytes } = await stampHeif(await createRotatedHeif(), await createUprightJpeg());
+  it('take the camera tags from the original', async () => {
+    const { bytes } = await stampHeif(await createHeif(6));
 
     expect((await readPhotoMetadata(bytes)).camera.model).toBe('iPhone 15');
   });
 
-  it('removes the converted file', async () => {
-    const { files } = await stampHeif(await createRotatedHeif(), await createUprightJpeg());
+  it('leave no temporary file', async () => {
+    const { files } = await stampHeif(await createHeifWithExifOnly(6));
 
     expect(files.listFileNames('temporary')).toEqual([]);
   });
 
-  it('is unsupported where the OS has no decoder', async () => {
-    await expect(stampFixture(await createRotatedHeif())).rejects.toMatchObject({
+  it('are unsupported where the OS has no decoder', async () => {
+    await expect(stampFixture(await createHeif(6))).rejects.toMatchObject({
       code: 'photoUnsupported',
     });
   });

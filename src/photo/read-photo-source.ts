@@ -5,7 +5,8 @@ import type { SkiaContainer } from './container/image-container';
 import { readContainer } from './container/read-container';
 import { type CameraTags, readCameraTags, readExifOrientation } from './metadata/camera-tags';
 import { readExifTags } from './metadata/photo-tags';
-import { getOrientationAfterConversion } from './photo-geometry';
+import { resetHeifOrientation } from './metadata/reset-heif-orientation';
+import { EXIF_ORIENTATION_NORMAL } from './photo-geometry';
 
 /** Nearly lossless, because the result is encoded again. */
 const CONVERSION_JPEG_QUALITY = 98;
@@ -47,14 +48,19 @@ export async function readPhotoSource(
   const camera = readCameraTags(exif);
   if (container.decoder === 'skia') return { container, exifOrientation, camera };
 
-  const converted = await convertWithSystemDecoder(services, uri, maxConvertedEdgePx);
-  return {
-    container: converted,
-    exifOrientation: getOrientationAfterConversion(
-      container,
-      exifOrientation,
-      converted.storedSize,
-    ),
-    camera,
-  };
+  // Every HEIF decoder applies the container's rotation.
+  if (container.quarterTurnCount !== null || exifOrientation === EXIF_ORIENTATION_NORMAL) {
+    const converted = await convertWithSystemDecoder(services, uri, maxConvertedEdgePx);
+    return { container: converted, exifOrientation: EXIF_ORIENTATION_NORMAL, camera };
+  }
+
+  // Only some apply one that is in EXIF alone. Without it, each delivers the stored pixels.
+  const copyUri = services.files.getUri('temporary', `${uri.split('/').at(-1) ?? ''}.unrotated`);
+  try {
+    await services.files.writeBytes(copyUri, resetHeifOrientation(container.metadataBytes));
+    const converted = await convertWithSystemDecoder(services, copyUri, maxConvertedEdgePx);
+    return { container: converted, exifOrientation, camera };
+  } finally {
+    services.files.deleteFile(copyUri);
+  }
 }

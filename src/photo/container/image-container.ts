@@ -24,7 +24,7 @@ export interface SkiaContainer extends ContainerFields {
 export interface HeifContainer extends ContainerFields {
   decoder: 'system';
   format: 'heic' | 'avif';
-  /** Null if the container states no rotation. */
+  /** Null if the container states neither a rotation nor a mirroring. */
   quarterTurnCount: number | null;
 }
 

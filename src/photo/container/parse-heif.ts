@@ -87,6 +87,12 @@ function listPrimaryItemProperties(metaBoxes: Box[]): Box[] {
   return properties.filter((_, index) => indexes.includes(index + 1));
 }
 
+function readQuarterTurnCount(properties: Box[]): number | null {
+  const rotation = properties.find(({ type }) => type === 'irot');
+  if (rotation !== undefined) return createView(rotation.payload).getUint8(0) % 4;
+  return properties.some(({ type }) => type === 'imir') ? 0 : null;
+}
+
 function detectFormat(bytes: Uint8Array): HeifContainer['format'] {
   const fileTypeBoxSize = createView(bytes).getUint32(0);
   const brands = readAscii(bytes, 0, Math.min(fileTypeBoxSize, MAX_BRAND_LIST_BYTE_COUNT));
@@ -102,12 +108,11 @@ export function parseHeif(bytes: Uint8Array): HeifContainer {
   const metaBoxes = listBoxes(getPayload(boxes, 'meta').subarray(VERSION_BYTE_COUNT));
   const properties = listPrimaryItemProperties(metaBoxes);
   const extent = createView(getPayload(properties, 'ispe').subarray(VERSION_BYTE_COUNT));
-  const rotation = properties.find(({ type }) => type === 'irot');
   return {
     decoder: 'system',
     format,
     storedSize: { width: extent.getUint32(0), height: extent.getUint32(4) },
     metadataBytes: bytes,
-    quarterTurnCount: rotation === undefined ? null : createView(rotation.payload).getUint8(0) % 4,
+    quarterTurnCount: readQuarterTurnCount(properties),
   };
 }

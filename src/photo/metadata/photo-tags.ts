@@ -9,13 +9,19 @@ export interface PhotoTags {
   xmp: TagGroup;
 }
 
+/** Some cameras end their XMP with a NUL, which XML forbids. */
+function parseXmp(xml: string): unknown {
+  const parser = new DOMParser({ onError: onErrorStopParsing });
+  return parser.parseFromString(xml.replaceAll('\0', ''), 'application/xml');
+}
+
 function loadTags(bytes: Uint8Array, includeTags: { exif: true; xmp?: true }): PhotoTags {
   try {
     const tags = ExifReader.load(bytes, {
       expanded: true,
       includeTags,
       // Hermes has no DOMParser, and exifreader's own fallback needs Node's require.
-      domParser: new DOMParser({ onError: onErrorStopParsing }),
+      domParser: { parseFromString: parseXmp },
     });
     return { exif: { ...tags.exif } as TagGroup, xmp: { ...tags.xmp } };
   } catch {
@@ -31,6 +37,16 @@ export function readPhotoTags(metadataBytes: Uint8Array): PhotoTags {
 /** Skips the XML parsing that XMP needs. */
 export function readExifTags(metadataBytes: Uint8Array): TagGroup {
   return loadTags(metadataBytes, { exif: true }).exif;
+}
+
+/** Returns the offset of the file's EXIF block, or null if it has none. */
+export function findExifOffset(bytes: Uint8Array): number | null {
+  const { metadataRange } = ExifReader.load(bytes, {
+    expanded: true,
+    includeOffsets: true,
+    includeTags: { exif: true },
+  });
+  return metadataRange?.blocks.find(({ type }) => type === 'exif')?.start ?? null;
 }
 
 /** Returns the trimmed text, or null if the tag is absent, blank or not text. */

@@ -6,7 +6,30 @@ import { getTagNumbers, getTagText, type PhotoTags, type TagGroup } from './phot
 /** A larger altitude or error is a placeholder, such as 0xFFFFFFFF/1. */
 const MAX_DISTANCE_M = 100_000;
 const BELOW_SEA_LEVEL = 1;
+const UNICODE_MINUS = '\u2212';
 const DECIMAL_NUMBERS = /-?\d+(?:\.\d+)?(?:e-?\d+)?(?:\/\d+)?/gi;
+/** GPSStatus of a receiver without a fix. The position beside it is the last known one. */
+const STATUS_VOID = 'V';
+/** Coordinates in these datums lie hundreds of meters from the same coordinates in WGS 84. */
+const SHIFTED_DATUM_PATTERN = /tokyo|gcj|bd-?09/i;
+
+interface Axis {
+  exifName: string;
+  xmpNames: string[];
+  signsByHemisphere: Partial<Record<string, number>>;
+}
+
+// The further XMP names, including the misspelled one, are those of DJI drones.
+const LATITUDE: Axis = {
+  exifName: 'GPSLatitude',
+  xmpNames: ['GPSLatitude', 'GpsLatitude'],
+  signsByHemisphere: { N: 1, S: -1 },
+};
+const LONGITUDE: Axis = {
+  exifName: 'GPSLongitude',
+  xmpNames: ['GPSLongitude', 'GpsLongitude', 'GpsLongtitude'],
+  signsByHemisphere: { E: 1, W: -1 },
+};
 
 // In this module, NaN stands for an absent or invalid number until validatePosition removes it.
 
@@ -25,26 +48,31 @@ function parseXmpNumbers(text: string | null): number[] {
   });
 }
 
-function convertToDegrees([degrees = NaN, minutes, seconds]: number[], hemisphere: string): number {
-  const magnitude = Math.abs(degrees) + Math.abs(minutes || 0) / 60 + Math.abs(seconds || 0) / 3600;
-  const isNegative = degrees < 0 || Object.is(degrees, -0) || /^[SW]/i.test(hemisphere);
+/** Returns NaN unless `hemisphere` belongs to `axis`, because the sign would be a guess. */
+function convertToDegrees(terms: number[], hemisphere: string, axis: Axis): number {
+  const [degrees = NaN, ...subunits] = terms;
+  const [minutes = 0, seconds = 0] = subunits.map((term) => Math.abs(term || 0));
+  const sign = axis.signsByHemisphere[hemisphere.charAt(0).toUpperCase()];
+  if (sign === undefined || minutes > 60 || seconds > 60) return NaN;
+
+  const magnitude = Math.abs(degrees) + minutes / 60 + seconds / 3600;
+  const isNegative = sign < 0 || degrees < 0 || Object.is(degrees, -0);
   return isNegative && magnitude > 0 ? -magnitude : magnitude;
 }
 
-function readExifAngle(exif: TagGroup, name: 'GPSLatitude' | 'GPSLongitude'): number {
-  const hemisphere = getTagText(exif, `${name}Ref`) ?? '';
-  // EXIF angles are unsigned, so without the hemisphere the position would be a guess.
-  if (!/^[NSEW]/i.test(hemisphere)) return NaN;
-  return convertToDegrees(readExifRationals(exif, name), hemisphere);
+function readExifAngle(exif: TagGroup, axis: Axis): number {
+  const hemisphere = getTagText(exif, `${axis.exifName}Ref`) ?? '';
+  return convertToDegrees(readExifRationals(exif, axis.exifName), hemisphere, axis);
 }
 
 /** Reads `48,53.32N`, `48,53,19N`, signed degrees, or degrees with a separate reference tag. */
-function readXmpAngle(xmp: TagGroup, names: string[]): number {
-  const name = names.find((candidate) => getTagText(xmp, candidate) !== null);
+function readXmpAngle(xmp: TagGroup, axis: Axis): number {
+  const name = axis.xmpNames.find((candidate) => getTagText(xmp, candidate) !== null);
   if (name === undefined) return NaN;
-  const text = getTagText(xmp, name);
-  const hemisphere = text?.match(/^[NSEW]|[NSEW]$/i)?.[0] ?? getTagText(xmp, `${name}Ref`) ?? '';
-  return convertToDegrees(parseXmpNumbers(text), hemisphere);
+  const text = (getTagText(xmp, name) ?? '').replace(UNICODE_MINUS, '-');
+  const hemisphere = /^[a-z]+|[a-z]+$/i.exec(text)?.[0] ?? getTagText(xmp, `${name}Ref`);
+  if (hemisphere === null) return Number(text);
+  return convertToDegrees(parseXmpNumbers(text), hemisphere, axis);
 }
 
 function readExifTimeMs(exif: TagGroup): number | null {
@@ -75,8 +103,8 @@ function validatePosition(position: GeoPosition): GeoPosition | null {
 
 function readExifPosition(exif: TagGroup): GeoPosition | null {
   return validatePosition({
-    lat: readExifAngle(exif, 'GPSLatitude'),
-    lon: readExifAngle(exif, 'GPSLongitude'),
+    lat: readExifAngle(exif, LATITUDE),
+    lon: readExifAngle(exif, LONGITUDE),
     altitudeM: convertToAltitudeM(
       readExifRationals(exif, 'GPSAltitude'),
       getTagNumbers(exif, 'GPSAltitudeRef'),
@@ -88,9 +116,8 @@ function readExifPosition(exif: TagGroup): GeoPosition | null {
 
 function readXmpPosition(xmp: TagGroup): GeoPosition | null {
   return validatePosition({
-    // The other names, including the misspelled one, are those of DJI drones.
-    lat: readXmpAngle(xmp, ['GPSLatitude', 'GpsLatitude']),
-    lon: readXmpAngle(xmp, ['GPSLongitude', 'GpsLongitude', 'GpsLongtitude']),
+    lat: readXmpAngle(xmp, LATITUDE),
+    lon: readXmpAngle(xmp, LONGITUDE),
     altitudeM: convertToAltitudeM(
       parseXmpNumbers(getTagText(xmp, 'GPSAltitude')),
       parseXmpNumbers(getTagText(xmp, 'GPSAltitudeRef')),
@@ -100,6 +127,14 @@ function readXmpPosition(xmp: TagGroup): GeoPosition | null {
   });
 }
 
+function isPositionUnreliable(tags: TagGroup): boolean {
+  return (
+    getTagText(tags, 'GPSStatus') === STATUS_VOID ||
+    SHIFTED_DATUM_PATTERN.test(getTagText(tags, 'GPSMapDatum') ?? '')
+  );
+}
+
 export function readPosition({ exif, xmp }: PhotoTags): GeoPosition | null {
+  if (isPositionUnreliable(exif) || isPositionUnreliable(xmp)) return null;
   return readExifPosition(exif) ?? readXmpPosition(xmp);
 }

@@ -1,9 +1,16 @@
 import { concatBytes, encodeUint16, encodeUint32, encodeUtf8 } from '../container/bytes';
 
-const FIELD_TYPES = { byte: 1, ascii: 2, short: 3, long: 4, rational: 5, undefined: 7 } as const;
+export const FIELD_TYPES = {
+  byte: 1,
+  ascii: 2,
+  short: 3,
+  long: 4,
+  rational: 5,
+  undefined: 7,
+} as const;
 /** The big-endian byte order mark, the magic number 42, and the offset of the first directory. */
 const HEADER = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
-const ENTRY_BYTE_COUNT = 12;
+export const ENTRY_BYTE_COUNT = 12;
 const INLINE_VALUE_BYTE_COUNT = 4;
 const NO_NEXT_DIRECTORY = [0, 0, 0, 0];
 const EXIF_POINTER_TAG = 0x8769;
