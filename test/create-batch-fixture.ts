@@ -1,4 +1,5 @@
 import type { BatchSettings } from '@/features/retro-stamp/batch-photo';
+import type { PickerSource } from '@/services/photo-picker';
 import { DEFAULT_STAMP_STYLE, type StampFormat } from '@/stamp/stamp-options';
 import type { ExportedFile } from '@dev/exported-file';
 import { createNodeStampBatch } from '@dev/node/create-node-stamp-batch';
@@ -38,9 +39,9 @@ export async function createBatchFixture(format: StampFormat = 'dateAddress') {
     gazetteer,
     getState: batch.state.getState,
     getPhotoNumbers: () => batch.state.getState().photos.map(({ photoNumber }) => photoNumber),
-    pickFiles: (files: ExportedFile[]) => {
+    pickFiles: (files: ExportedFile[], source: PickerSource = 'files') => {
       pickerFiles = files;
-      return batch.addPhotos('files');
+      return batch.addPhotos(source);
     },
     /** Runs `action` at the start of the given render from now. An error that it throws fails it. */
     interceptRender: (renderNumber: number, action: () => void) => {

@@ -13,9 +13,13 @@ export async function createPickerFile(
 
 /** Returns photos from consecutive years, starting in 1901. */
 export function createPickerFiles(fileCount: number) {
+  const size = { width: 32, height: 24 };
   return Promise.all(
     Array.from({ length: fileCount }, (_, index) =>
-      createPickerFile({ dateTimeOriginal: `${1901 + index}:09:14 18:05:31` }, `image:${index}`),
+      createPickerFile(
+        { size, dateTimeOriginal: `${1901 + index}:09:14 18:05:31` },
+        `image:${index}`,
+      ),
     ),
   );
 }

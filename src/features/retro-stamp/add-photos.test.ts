@@ -42,7 +42,7 @@ describe('adding photos', () => {
 
   it('counts earlier picks towards the limit of 100', async () => {
     const files = await createPickerFiles(102);
-    await app.pickFiles(files.slice(0, 2));
+    await app.pickFiles(files.slice(0, 2), 'photoLibrary');
     await app.pickFiles(files.slice(2));
 
     expect(app.getState().photos).toHaveLength(100);
@@ -77,6 +77,17 @@ describe('picking a photo again', () => {
     expect(app.getState().photos).toMatchObject([
       { photoNumber: 1, info: { position: PHOTO_POSITION }, edits: { customLine: 'Gate 2' } },
     ]);
+  });
+
+  it('adds its position although the batch is full', async () => {
+    await app.pickFiles(
+      [await createPickerFile(), ...(await createPickerFiles(99))],
+      'photoLibrary',
+    );
+
+    await app.pickFiles([await createPickerFile({ position: PHOTO_POSITION })]);
+
+    expect(app.getState().photos[0]?.info.position).toMatchObject(PHOTO_POSITION);
   });
 
   it('does not lose its position', async () => {

@@ -2,12 +2,18 @@ import { getErrorCode } from '@/core/app-error';
 import { importPhotos } from '@/photo/import/import-photos';
 import type { PickerSource } from '@/services/photo-picker';
 
-import { createBatchPhoto } from './batch-photo';
+import { createBatchPhoto, hasPosition } from './batch-photo';
 import type { BatchContext, BatchState } from './batch-state';
 import { mergePhoto } from './merge-photo';
 
 function getNextPhotoNumber({ photos, loadFailures }: BatchState): number {
   return Math.max(0, ...[...photos, ...loadFailures].map(({ photoNumber }) => photoNumber)) + 1;
+}
+
+/** A file can replace a library photo without GPS, so even a full batch has room for it. */
+function countRetainedPhotos({ photos }: BatchState, source: PickerSource): number {
+  if (source === 'photoLibrary') return photos.length;
+  return photos.filter((photo) => photo.pickerSource === 'files' || hasPosition(photo)).length;
 }
 
 async function loadPhotos(
@@ -18,7 +24,7 @@ async function loadPhotos(
   const firstPhotoNumber = getNextPhotoNumber(state.getState());
   const result = await importPhotos(services, {
     source,
-    existingCount: state.getState().photos.length,
+    existingCount: countRetainedPhotos(state.getState(), source),
     firstPhotoNumber,
     signal,
     onProgress: (progress) => state.setState({ activity: { status: 'loading', progress } }),

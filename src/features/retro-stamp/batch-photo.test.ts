@@ -1,7 +1,11 @@
+import { GPS_TAGS } from '@/photo/metadata/exif-tag-ids';
+import { encodeRationals, type TiffField } from '@/photo/metadata/tiff-encoder';
 import type { StampFormat } from '@/stamp/stamp-options';
 import type { SitePreset } from '@/store/presets';
 import { createBatchFixture, GPS_ADDRESS, PHOTO_POSITION } from '@test/create-batch-fixture';
+import type { JpegFixtureOptions } from '@test/photo-fixtures';
 import { createPickerFile } from '@test/picker-files';
+import { stampFixture } from '@test/stamp-fixtures';
 
 import type { PhotoEdits } from './batch-photo';
 
@@ -15,9 +19,18 @@ const SITE: SitePreset = {
   coordinates: null,
 };
 
-async function saveEditedPhoto(edits: Partial<PhotoEdits>, format?: StampFormat) {
+const UNDEFINED_GPS_FIELDS: TiffField[] = [
+  [GPS_TAGS.latitude, encodeRationals([0, 0], [0, 0], [0, 0])],
+  [GPS_TAGS.longitude, encodeRationals([0, 0], [0, 0], [0, 0])],
+];
+
+async function saveEditedPhoto(
+  edits: Partial<PhotoEdits>,
+  format?: StampFormat,
+  fileOptions: JpegFixtureOptions = { position: PHOTO_POSITION, utcOffset: '-03:00' },
+) {
   const app = await createBatchFixture(format);
-  await app.pickFiles([await createPickerFile({ position: PHOTO_POSITION, utcOffset: '-03:00' })]);
+  await app.pickFiles([await createPickerFile(fileOptions)]);
   app.batch.editPhotos(1, edits);
   await app.batch.savePhotos();
   const [photo] = await app.readSavedPhotos();
@@ -37,10 +50,40 @@ describe('the printed address', () => {
   });
 });
 
+describe.each([
+  ['absent', {}],
+  ['zeroed', { position: { lat: 0, lon: 0 } }],
+  ['0/0', { fields: { gps: UNDEFINED_GPS_FIELDS } }],
+])('a photo whose GPS is %s', (_description, fileOptions) => {
+  it('gets a typed address but no position', async () => {
+    const { photo } = await saveEditedPhoto({ address: 'Gate 2' }, 'dateAddressGps', fileOptions);
+
+    expect(photo).toMatchObject({
+      position: null,
+      stampRecord: { address: 'Gate 2', coordinates: null },
+    });
+  });
+
+  it('causes no lookup', async () => {
+    const { geocoderRequests } = await saveEditedPhoto({}, 'dateAddressGps', fileOptions);
+
+    expect(geocoderRequests).toEqual([]);
+  });
+});
+
+it.each([
+  ['hour 24 as hour 00 of the same date', '2026:09:14 24:04:20', '2026/09/14 00:04:20'],
+  ['a time that daylight saving skips unchanged', '2026:03:08 02:30:00', '2026/03/08 02:30:00'],
+])('prints %s', async (_description, dateTimeOriginal, expectedDateTime) => {
+  const { photo } = await saveEditedPhoto({}, 'date', { dateTimeOriginal });
+
+  expect(photo?.stampRecord?.dateTime).toBe(expectedDateTime);
+});
+
 describe('a date-only format', () => {
   it.each([
     ['a typed address', { address: 'Gate 2' }, 'Gate 2'],
-    ["a site's address", { site: SITE }, '88 N Columbia Blvd'],
+    ['no site address, as on the camera', { site: SITE }, null],
     ['no GPS address', {}, null],
   ])('prints %s', async (_description, edits, expectedAddress) => {
     const { photo } = await saveEditedPhoto(edits, 'date');
@@ -64,6 +107,16 @@ describe('an entered date', () => {
       takenAt: { local: '2026-01-02T03:04:05', utcOffsetMinutes: null },
       stampRecord: { isDateEdited: true },
     });
+  });
+
+  it('is still recorded as edited when the saved photo is stamped again', async () => {
+    const app = await createBatchFixture();
+    const bytes = await stampFixture((await createPickerFile()).bytes, { isDateEdited: true });
+    await app.pickFiles([{ fileName: 'stamped.jpg', bytes: new Uint8Array(bytes) }]);
+
+    await app.batch.savePhotos();
+
+    expect(await app.readSavedPhotos()).toMatchObject([{ stampRecord: { isDateEdited: true } }]);
   });
 
   it("is not an edit if it equals the photo's own date", async () => {

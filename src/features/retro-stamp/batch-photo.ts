@@ -61,6 +61,14 @@ export function hasEdits({ edits }: BatchPhoto): boolean {
   return Object.values(edits).some((value) => value !== null);
 }
 
+/** Returns true if `photo` has a typed value that no other photo of the batch has. */
+export function hasUniqueText(photo: BatchPhoto, photos: BatchPhoto[]): boolean {
+  return (['localDateTime', 'address', 'customLine'] as const).some((field) => {
+    const text = photo.edits[field];
+    return text !== null && photos.filter(({ edits }) => edits[field] === text).length === 1;
+  });
+}
+
 export function getTakenAt({ edits, info }: BatchPhoto): PhotoTime | null {
   if (edits.localDateTime === null) return info.takenAt;
   // The photo's own offset may not apply on another date.
@@ -71,12 +79,16 @@ export function isUndated(photo: BatchPhoto): boolean {
   return getTakenAt(photo) === null;
 }
 
+export function hasPosition({ info }: BatchPhoto): boolean {
+  return info.position !== null;
+}
+
 export function getPrintedAddress(photo: BatchPhoto, settings: BatchSettings): PrintedAddress {
   const { edits, location } = photo;
   const siteAddress = edits.site?.addressOverride ?? null;
   if (edits.address !== null) return { status: 'typed', text: edits.address };
-  if (siteAddress !== null) return { status: 'site', text: siteAddress };
   if (settings.stampOptions.format === 'date') return { status: 'dateOnly', text: null };
+  if (siteAddress !== null) return { status: 'site', text: siteAddress };
   if (photo.isAddressPending) return { status: 'pending', text: null };
   if (location.status === 'fix') return { status: 'gps', text: location.address };
   return { status: location.status === 'geocodeFailed' ? 'notFound' : 'noGps', text: null };
@@ -96,7 +108,9 @@ export function createPhotoDetails(
   return {
     origin: 'import',
     takenAt,
-    isDateEdited: photo.edits.localDateTime !== null,
+    // A stamped photo's EXIF holds the date that was entered for it.
+    isDateEdited:
+      photo.edits.localDateTime !== null || photo.info.stampRecord?.isDateEdited === true,
     location: photo.location,
     stampOptions: {
       ...stampOptions,

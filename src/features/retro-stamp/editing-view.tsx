@@ -4,11 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { MAX_BATCH_PHOTO_COUNT } from '@/photo/import/import-photos';
+import { DiscardDialog } from '@/ui/discard-dialog';
 import { ErrorNotice } from '@/ui/error-notice';
 import { Notice } from '@/ui/notice';
 import { SPACING, THEMES, usePalette } from '@/ui/theme';
 
-import { isUndated, type BatchPhoto } from './batch-photo';
+import { hasUniqueText, isUndated, type BatchPhoto } from './batch-photo';
 import { FieldEditor, type EditableField } from './field-editor';
 import { PhotoNotices } from './photo-notices';
 import { PhotoPreview } from './photo-preview';
@@ -29,6 +30,7 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
   const palette = usePalette();
   const [editedField, setEditedField] = useState<EditableField | null>(null);
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { photos, pickerErrorCode } = state;
   const isPicking = state.activity.status === 'picking';
 
@@ -43,6 +45,16 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
     editField('localDateTime');
   }
 
+  function removePhoto(): void {
+    setIsConfirmingRemoval(false);
+    batch.removePhoto(photo.photoNumber);
+  }
+
+  function requestRemoval(): void {
+    if (hasUniqueText(photo, photos)) setIsConfirmingRemoval(true);
+    else removePhoto();
+  }
+
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
@@ -53,7 +65,11 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
             style={[styles.preview, { backgroundColor: palette.cameraBackground }]}
           />
           <ThemeProvider theme={THEMES.dark}>
-            <PhotoToolbar batch={batch} photo={photo} />
+            <PhotoToolbar
+              photo={photo}
+              stampPosition={batch.settings.stampOptions.position}
+              onRemove={requestRemoval}
+            />
           </ThemeProvider>
         </View>
         <ThumbnailStrip
@@ -90,6 +106,12 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
         <PickerSourceSheet
           onSelect={(source) => void batch.addPhotos(source)}
           onClose={() => setIsSourceSheetOpen(false)}
+        />
+      )}
+      {isConfirmingRemoval && (
+        <DiscardDialog
+          onDiscard={removePhoto}
+          onKeepEditing={() => setIsConfirmingRemoval(false)}
         />
       )}
     </>

@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { deleteImportedPhotos } from '@/photo/import/import-photos';
+import { deleteImportedPhotos, MAX_BATCH_PHOTO_COUNT } from '@/photo/import/import-photos';
 import type { PhotoInfo } from '@/photo/inspect-photo';
 import type { FileStorage } from '@/services/file-storage';
 
-import type { BatchPhoto } from './batch-photo';
+import { hasPosition, type BatchPhoto } from './batch-photo';
 
 /** A missing position matches any, because Android's photo picker removes it from its copy. */
 function hasSameMetadata(first: PhotoInfo, second: PhotoInfo): boolean {
@@ -43,8 +43,8 @@ async function findDuplicate(
 }
 
 /**
- * Appends `newPhoto` unless `photos` already has it. A photo that is picked again keeps its number
- * and edits and never loses its position. The redundant copy's files are deleted.
+ * Appends `newPhoto` unless `photos` is full or already has it. A photo that is picked again keeps
+ * its number and edits and never loses its position. The unused photo's files are deleted.
  */
 export async function mergePhoto(
   files: FileStorage,
@@ -52,8 +52,8 @@ export async function mergePhoto(
   newPhoto: BatchPhoto,
 ): Promise<BatchPhoto[]> {
   const duplicate = await findDuplicate(files, photos, newPhoto);
-  if (duplicate === null) return [...photos, newPhoto];
-  if (duplicate.info.position !== null) {
+  if (duplicate === null && photos.length < MAX_BATCH_PHOTO_COUNT) return [...photos, newPhoto];
+  if (duplicate === null || hasPosition(duplicate)) {
     deleteImportedPhotos(files, [newPhoto]);
     return photos;
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services/services';
 import { Notice } from '@/ui/notice';
 
-import { getPrintedAddress, type BatchPhoto } from './batch-photo';
+import { getPrintedAddress, hasPosition, type BatchPhoto } from './batch-photo';
 import type { StampBatch } from './stamp-batch';
 
 interface PhotoNoticesProps {
@@ -18,7 +18,7 @@ export function PhotoNotices({ batch, photo, onTypeAddress }: PhotoNoticesProps)
   const { photoPicker } = useServices();
   const isGpsNeeded =
     getPrintedAddress(photo, batch.settings).status === 'noGps' ||
-    (photo.info.position === null && batch.settings.stampOptions.format === 'dateAddressGps');
+    (!hasPosition(photo) && batch.settings.stampOptions.format === 'dateAddressGps');
   const isGpsRemoved =
     photoPicker.isGpsRemovedByLibraryPicker && photo.pickerSource === 'photoLibrary';
 

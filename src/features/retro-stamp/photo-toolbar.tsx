@@ -2,24 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { StampPosition } from '@/stamp/stamp-options';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACING, usePalette } from '@/ui/theme';
 
 import type { BatchPhoto } from './batch-photo';
-import type { StampBatch } from './stamp-batch';
 
 interface PhotoToolbarProps {
-  batch: StampBatch;
   photo: BatchPhoto;
+  stampPosition: StampPosition;
+  onRemove: () => void;
 }
 
 /** Lies over the preview, on the edge opposite the stamp. Needs the dark theme. */
-export function PhotoToolbar({ batch, photo }: PhotoToolbarProps): ReactNode {
+export function PhotoToolbar({ photo, stampPosition, onRemove }: PhotoToolbarProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { photoNumber, fileName } = photo;
-  const isStampAtTop = batch.settings.stampOptions.position.startsWith('t');
+  const isStampAtTop = stampPosition.startsWith('t');
   return (
     <View style={[styles.toolbar, isStampAtTop ? styles.atBottom : styles.atTop]}>
       <View style={[styles.chip, { backgroundColor: palette.scrim }]}>
@@ -31,7 +32,7 @@ export function PhotoToolbar({ batch, photo }: PhotoToolbarProps): ReactNode {
         icon="image-remove-outline"
         background="scrim"
         label={t('retroStamp.removePhoto')}
-        onPress={() => batch.removePhoto(photoNumber)}
+        onPress={onRemove}
       />
     </View>
   );

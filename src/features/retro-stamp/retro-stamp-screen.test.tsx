@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { GAZETTEER_ADDRESS, launchApp } from '@test/launch-app';
 import { readPhotoMetadata } from '@test/photo-assertions';
+import { createJpegClaimingSize } from '@test/photo-fixtures';
 import {
   createPickerFile,
   createPickerFiles,
@@ -24,6 +25,15 @@ it('sends a free user to Plus', async () => {
   await launchApp({ url: '/retro-stamp' });
 
   expect(screen).toHavePathname('/plus');
+});
+
+it('names the cause for each file that it cannot open', async () => {
+  const bytes = await createJpegClaimingSize({ width: 16320, height: 12240 });
+
+  await openRetroStamp([await createTruncatedFile(), { fileName: 'large.jpg', bytes }]);
+
+  expect(screen.getByText('This photo is damaged or incomplete')).toBeOnTheScreen();
+  expect(screen.getByText('This photo has too many pixels')).toBeOnTheScreen();
 });
 
 describe('editing', () => {
@@ -63,6 +73,17 @@ describe('editing', () => {
     await pressButton('Leave this photo out');
 
     expect(getPreviewedStamp()).toBe('1903/09/14 18:05:31');
+  });
+
+  it('asks before it leaves out a photo with typed text', async () => {
+    await openRetroStamp(await createPickerFiles(2));
+    await pressButton(/Custom line/);
+    await submitFields({ 'Text to print': 'Before pour' });
+
+    await pressButton('Leave this photo out');
+    await pressButton('Discard');
+
+    expect(getPreviewedStamp()).toBe('1902/09/14 18:05:31');
   });
 
   it('leads from the footer to the date of an undated photo', async () => {
@@ -200,6 +221,21 @@ describe('saving', () => {
 
     expect(app.services.system.openedSettingsPages).toEqual(['app']);
     expect(app.getLibraryPhotos()).toHaveLength(1);
+  });
+
+  it('prints typed text literally', async () => {
+    const app = await openRetroStamp([await createPickerFile()]);
+    await pressButton(/Type an address/);
+    await submitFields({ 'Address to print': '1420 SW Alder St' });
+    await pressButton(/Custom line/);
+    await submitFields({ 'Text to print': '<b>A&B</b> "1"' });
+
+    await pressButton('Save 1 new photo');
+
+    expect((await readPhotoMetadata(app.getLastPhotoBytes())).stampRecord).toMatchObject({
+      address: '1420 SW Alder St',
+      customLine: '<b>A&B</b> "1"',
+    });
   });
 
   it('uses the stored quality', async () => {

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RequireCapability } from '@/entitlement/require-capability';
+import { useServices } from '@/services/services';
 import { useWakeLock } from '@/services/use-wake-lock';
+import { FailureSheet } from '@/ui/failure-sheet';
 import { MessageView } from '@/ui/message-view';
 import { ProgressFooter } from '@/ui/progress-footer';
 import { Screen } from '@/ui/screen';
@@ -14,7 +16,6 @@ import { UnsavedEditsGuard } from '@/ui/unsaved-edits-guard';
 import { getSelectedPhoto, hasUnsavedWork } from './batch-state';
 import { EditingView } from './editing-view';
 import { EmptyView } from './empty-view';
-import { LoadErrorsSheet } from './load-errors-sheet';
 import { PhotoPreview } from './photo-preview';
 import { ResultView } from './result-view';
 import { useStampBatch, type BatchProps } from './use-stamp-batch';
@@ -60,12 +61,23 @@ function BatchScreen(): ReactNode {
   const { t } = useTranslation();
   const batch = useStampBatch();
   const state = useStore(batch.state);
+  const { haptics } = useServices();
+  const failureCount = state.newLoadFailures.length;
+
+  useEffect(() => {
+    if (failureCount > 0) haptics.playEffect('error');
+  }, [haptics, failureCount]);
+
   return (
     <Screen>
       <ScreenHeader title={t('retroStamp.title')} navigation="close" />
       <BatchContent batch={batch} state={state} />
-      {state.newLoadFailures.length > 0 && (
-        <LoadErrorsSheet failures={state.newLoadFailures} onClose={batch.dismissLoadFailures} />
+      {failureCount > 0 && (
+        <FailureSheet
+          title={t('retroStamp.loadFailed', { count: failureCount })}
+          failures={state.newLoadFailures}
+          onClose={batch.dismissLoadFailures}
+        />
       )}
       <UnsavedEditsGuard hasUnsavedEdits={hasUnsavedWork(state)} />
     </Screen>
