@@ -6,6 +6,7 @@ it.each([
   ['Riverside Tower B 2027/01/08', 'Riverside Tower B 2027-01-08.pdf'],
   ['丸の内ビル（B棟）　配筋検査', '丸の内ビル（B棟） 配筋検査.pdf'],
   ['Lot #4 [50%] "done?" 🚧', 'Lot 4 50 done.pdf'],
+  ['<b>A&B</b> "1"', 'b A&B -b 1.pdf'],
   ['../../log.', 'log.pdf'],
   ['CON', 'CON_.pdf'],
   ['⚠️ ***', 'Photo report.pdf'],
