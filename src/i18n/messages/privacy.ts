@@ -16,7 +16,7 @@ export const privacyMessages = defineMessages({
       },
       streetAddress: {
         title: 'Street addresses',
-        body: 'If you turn on “$t(settings.streetAddress)”, your phone sends your position, and that of any photo you pick to stamp, to {{vendor}} to look up the address. The photo itself is not sent. Up to 500 addresses are kept on your phone and reused for 30 days.',
+        body: 'If you turn on “$t(settings.streetAddress)”, your phone sends your position, and that of any photo you pick to stamp, to {{vendor}} to look up the address. The photo itself is not sent. Up to 500 addresses and their positions are kept on your phone and reused for 30 days.',
       },
       photos: {
         title: 'Your photos',
@@ -24,7 +24,7 @@ export const privacyMessages = defineMessages({
       },
       storage: {
         title: 'What the app keeps',
-        body: 'Your settings, sites and their positions, recent custom lines, report author, photo count and Plus status are stored on your phone. A site’s note is never put in a photo. Deleting the app deletes this data and any unsaved photos, but not the photos in your library.',
+        body: 'Your settings, sites and their positions, where and when you last confirmed your site, recent custom lines, report author, photo count and Plus status are stored on your phone. A report’s PDF is kept until you restart the app. A site’s note is never put in a photo. Deleting the app deletes this data and any unsaved photos, but not the photos in your library.',
       },
       backups: {
         title: 'Backups',
@@ -51,7 +51,7 @@ export const privacyMessages = defineMessages({
       },
       streetAddress: {
         title: '詳しい住所の検索',
-        body: '「$t(settings.streetAddress)」をオンにすると、住所を調べるため、現在地やスタンプを入れる写真の位置が端末から{{vendor}}へ送られます。写真そのものは送られません。住所は最大500件を端末に保存し、30日間再利用します。',
+        body: '「$t(settings.streetAddress)」をオンにすると、住所を調べるため、現在地やスタンプを入れる写真の位置が端末から{{vendor}}へ送られます。写真そのものは送られません。住所は位置とあわせて最大500件を端末に保存し、30日間再利用します。',
       },
       photos: {
         title: '写真',
@@ -59,7 +59,7 @@ export const privacyMessages = defineMessages({
       },
       storage: {
         title: 'アプリが保存するもの',
-        body: '設定、現場とその位置、最近のひとことメモ、報告書の作成者、撮影枚数、Plusの状態を端末に保存します。現場の備考が写真に入ることはありません。アプリを削除すると、これらと未保存の写真は消えますが、ライブラリの写真は残ります。',
+        body: '設定、現場とその位置、最後に現場を確認した場所と日時、最近のひとことメモ、報告書の作成者、撮影枚数、Plusの状態を端末に保存します。報告書のPDFはアプリの再起動まで残ります。現場の備考が写真に入ることはありません。アプリを削除すると、これらと未保存の写真は消えますが、ライブラリの写真は残ります。',
       },
       backups: {
         title: 'バックアップ',
@@ -86,7 +86,7 @@ export const privacyMessages = defineMessages({
       },
       streetAddress: {
         title: '详细地址查询',
-        body: '开启“$t(settings.streetAddress)”后，手机会把你的位置以及待加时间戳照片的位置发送给 {{vendor}} 以查询地址，照片本身不会发送。手机上最多保留 500 条地址，30 天内可重复使用。',
+        body: '开启“$t(settings.streetAddress)”后，手机会把你的位置以及待加时间戳照片的位置发送给 {{vendor}} 以查询地址，照片本身不会发送。手机上最多保留 500 条地址及其位置，30 天内可重复使用。',
       },
       photos: {
         title: '你的照片',
@@ -94,7 +94,7 @@ export const privacyMessages = defineMessages({
       },
       storage: {
         title: '应用保存的内容',
-        body: '设置、现场及其位置、最近的自定义文字、报告作者、拍摄张数和 Plus 状态都保存在你的手机上。现场备注绝不会写入照片。卸载应用会删除这些数据和未保存的照片，相册中的照片不受影响。',
+        body: '设置、现场及其位置、上次确认现场的位置和时间、最近的自定义文字、报告编制人、拍摄张数和 Plus 状态都保存在你的手机上。报告的 PDF 会保留到应用重启。现场备注绝不会写入照片。卸载应用会删除这些数据和未保存的照片，相册中的照片不受影响。',
       },
       backups: {
         title: '备份',
@@ -121,7 +121,7 @@ export const privacyMessages = defineMessages({
       },
       streetAddress: {
         title: '상세 주소 조회',
-        body: '‘$t(settings.streetAddress)’ 설정을 켜면 주소를 찾기 위해 현재 위치와 스탬프를 넣을 사진의 위치가 휴대폰에서 {{vendor}}에 전송됩니다. 사진 자체는 전송되지 않습니다. 주소는 최대 500개까지 휴대폰에 보관하며 30일 동안 다시 사용합니다.',
+        body: '‘$t(settings.streetAddress)’ 설정을 켜면 주소를 찾기 위해 현재 위치와 스탬프를 넣을 사진의 위치가 휴대폰에서 {{vendor}}에 전송됩니다. 사진 자체는 전송되지 않습니다. 주소는 위치와 함께 최대 500개까지 휴대폰에 보관하며 30일 동안 다시 사용합니다.',
       },
       photos: {
         title: '내 사진',
@@ -129,7 +129,7 @@ export const privacyMessages = defineMessages({
       },
       storage: {
         title: '앱이 보관하는 정보',
-        body: '설정, 현장과 그 위치, 최근 한 줄 메모, 보고서 작성자, 촬영 매수, Plus 상태를 휴대폰에 저장합니다. 현장의 비고는 사진에 들어가지 않습니다. 앱을 삭제하면 이 정보와 저장되지 않은 사진은 지워지고, 앨범의 사진은 남습니다.',
+        body: '설정, 현장과 그 위치, 마지막으로 현장을 확인한 위치와 시각, 최근 한 줄 메모, 보고서 작성자, 촬영 매수, Plus 상태를 휴대폰에 저장합니다. 보고서 PDF는 앱을 다시 시작할 때까지 보관합니다. 현장의 비고는 사진에 들어가지 않습니다. 앱을 삭제하면 이 정보와 저장되지 않은 사진은 지워지고, 앨범의 사진은 남습니다.',
       },
       backups: {
         title: '백업',

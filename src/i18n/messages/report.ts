@@ -232,7 +232,7 @@ export const reportMessages = defineMessages({
     moveHere: '{{number}}번째로 이동',
     moved: '{{number}}번째로 이동했습니다',
     remove: '보고서에서 빼기',
-    removeDescription: '보관함의 사진은 그대로 남습니다.',
+    removeDescription: '앨범의 사진은 그대로 남습니다.',
     removeTitle: '이 사진과 설명을 뺄까요?',
     sharePdf: 'PDF 공유',
     preparing: '사진 준비 중…',

@@ -374,8 +374,8 @@ export const retroStampMessages = defineMessages({
     saving: '저장 중… 앱을 닫지 마세요',
     saved_one: '{{count}}장을 저장했습니다',
     saved_other: '{{count}}장을 저장했습니다',
-    savedBody_one: '사진 보관함에서는 스탬프의 날짜순으로 정렬될 수 있습니다.',
-    savedBody_other: '사진 보관함에서는 스탬프의 날짜순으로 정렬될 수 있습니다.',
+    savedBody_one: '앨범에서는 스탬프의 날짜순으로 정렬될 수 있습니다.',
+    savedBody_other: '앨범에서는 스탬프의 날짜순으로 정렬될 수 있습니다.',
     nothingSaved: '저장된 사진이 없습니다',
     unsavedBody_one:
       '{{count}}장이 아직 저장되지 않았습니다. 이 화면을 닫기 전까지 입력 내용과 함께 남아 있습니다.',
