@@ -8,7 +8,19 @@ import { CORNER_COLORS, createJpegClaimingSize, createJpegFixture } from '@test/
 import { createDetailsFixture, createPipelineFixture, stampFixture } from '@test/stamp-fixtures';
 import sharp from 'sharp';
 
+import { splitJpeg } from './container/jpeg-segments';
 import { stampPhoto } from './stamp-photo';
+
+const QUANTIZATION_TABLE_MARKER = 0xdb;
+
+/** Returns the luminance table, which the JPEG quality determines. */
+function readQuantizationTable(jpeg: Uint8Array) {
+  const segment = splitJpeg(jpeg).segments.find(
+    ({ marker }) => marker === QUANTIZATION_TABLE_MARKER,
+  );
+  if (segment === undefined) throw new Error('JPEG has no quantization table');
+  return [...segment.payload];
+}
 
 /** sharp encodes large images several times faster than CanvasKit. */
 function createLargeJpeg(width: number, height: number) {
@@ -67,6 +79,19 @@ describe.each([
       },
     });
   });
+});
+
+it.each([
+  ['high', 95],
+  ['standard', 90],
+  ['light', 85],
+] as const)('encodes %s with JPEG quality %i', async (quality, jpegQuality) => {
+  const source = await createJpegFixture({ size: { width: 16, height: 16 } });
+  const expectedJpeg = await sharp(source).jpeg({ quality: jpegQuality }).toBuffer();
+
+  const jpeg = await stampFixture(source, { quality });
+
+  expect(readQuantizationTable(jpeg)).toEqual(readQuantizationTable(expectedJpeg));
 });
 
 describe('size', () => {
