@@ -6,6 +6,7 @@ import type { Size } from '@/core/geometry';
 import { useLocationWatch } from '@/location/use-location';
 import type { CameraHandle } from '@/services/camera';
 import { usePalette } from '@/ui/theme';
+import { Toast } from '@/ui/toast';
 
 import { Viewfinder } from './camera/viewfinder';
 import { getViewfinderSize } from './camera/viewfinder-layout';
@@ -15,9 +16,9 @@ import { SiteBar } from './controls/site-bar';
 import { TopBar } from './controls/top-bar';
 import { ExposureErrorNotice } from './notices/exposure-error-notice';
 import { LocationNotice } from './notices/location-notice';
-import { SaveResultToast } from './notices/save-result-toast';
 import { UnsavedPhotosButton } from './notices/unsaved-photos-button';
 import { useLocationNotice } from './notices/use-location-notice';
+import { useSaveResult } from './notices/use-save-result';
 import { useIsCaptureVisible } from './use-is-capture-visible';
 import { useShutter } from './use-shutter';
 import { WrongSitePrompt } from './wrong-site/wrong-site-prompt';
@@ -26,7 +27,8 @@ export function CaptureScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const backgroundColor = usePalette().cameraBackground;
   const cameraRef = useRef<CameraHandle>(null);
-  const { takePhoto, errorCode, dismissError, settledJob } = useShutter(cameraRef);
+  const { showSaveResult, toast } = useSaveResult();
+  const { takePhoto, errorCode, dismissError } = useShutter(cameraRef, showSaveResult);
   const locationNotice = useLocationNotice();
   const isVisible = useIsCaptureVisible();
   useLocationWatch(isVisible);
@@ -50,12 +52,9 @@ export function CaptureScreen(): ReactNode {
         <Viewfinder cameraRef={cameraRef} size={viewfinderSize} isVisible={isVisible}>
           <UnsavedPhotosButton />
           {errorCode !== null && <ExposureErrorNotice code={errorCode} onDismiss={dismissError} />}
-          {locationNotice.isOpen ? (
-            <LocationNotice onDismiss={locationNotice.toggleNotice} />
-          ) : (
-            <WrongSitePrompt />
-          )}
-          {settledJob !== null && <SaveResultToast key={settledJob.id} job={settledJob} />}
+          {locationNotice.isOpen && <LocationNotice onDismiss={locationNotice.toggleNotice} />}
+          <WrongSitePrompt />
+          {toast !== null && <Toast key={toast.jobId} tone={toast.tone} message={toast.message} />}
         </Viewfinder>
         <SiteBar />
         <ShutterBar onShutterPress={() => void takePhoto()} />

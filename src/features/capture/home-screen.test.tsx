@@ -127,6 +127,17 @@ describe('location notice', () => {
     expect(screen.getByText('Your phone’s location is off')).toBeOnTheScreen();
   });
 
+  it('stays dismissed when access returns, even if it was opened by a press', async () => {
+    const app = await launchApp();
+    await pressButton('GPS ±5 m');
+    await app.updatePhoneInBackground({ locationAccess: 'servicesOff' });
+    await pressButton('Dismiss');
+
+    await app.updatePhoneInBackground({ locationAccess: 'granted' });
+
+    expect(screen.queryByText('Location found')).toBeNull();
+  });
+
   it('explains the status pill as the search proceeds', async () => {
     await launchApp({ phone: { position: null } });
 

@@ -1,12 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
 import { useState, type RefObject } from 'react';
 
 import { getErrorCode, type AppErrorCode } from '@/core/app-error';
 import { useActivePreset, useEffectiveSettings, useStampOptions } from '@/entitlement/use-tier';
 import { useLocationService } from '@/location/use-location';
 import type { PhotoDetails } from '@/photo/photo-details';
-import type { SettledJob } from '@/photo/queue/save-job';
 import { useSaveQueue } from '@/photo/queue/use-save-queue';
 import type { CameraHandle } from '@/services/camera';
 import { getCurrentPhotoTime } from '@/services/clock';
@@ -23,34 +20,21 @@ interface Shutter {
   /** The reason that the last press gave no photo. */
   errorCode: AppErrorCode | null;
   dismissError: () => void;
-  /** The result of the last photo that Preview did not report. */
-  settledJob: SettledJob | null;
 }
 
-export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
+export function useShutter(
+  cameraRef: RefObject<CameraHandle | null>,
+  onEnqueue: (jobId: string) => Promise<void>,
+): Shutter {
   const { clock, haptics } = useServices();
-  const navigation = useNavigation();
   const store = useAppStore();
   const cameraStore = useCameraStore();
   const saveQueue = useSaveQueue();
   const { captureLocation } = useLocationService();
   const stampOptions = useStampOptions();
   const activePreset = useActivePreset();
-  const { quality, isContinuousCaptureEnabled } = useEffectiveSettings();
+  const { quality } = useEffectiveSettings();
   const [errorCode, setErrorCode] = useState<AppErrorCode | null>(null);
-  const [settledJob, setSettledJob] = useState<SettledJob | null>(null);
-
-  async function showResult(jobId: string): Promise<void> {
-    // Preview must not interrupt a screen that the user opened during the exposure.
-    const shouldOpenPreview = !isContinuousCaptureEnabled && navigation.isFocused();
-    // Unlike `router.navigate`, `dispatch` changes the focus before the job can settle.
-    if (shouldOpenPreview) navigation.dispatch(CommonActions.navigate('preview', { jobId }));
-    const job = await saveQueue.waitForSaveJob(jobId);
-    // Preview reports the result, unless the user has already left it.
-    if (shouldOpenPreview && !navigation.isFocused()) return;
-    if (job?.status === 'failed') haptics.playEffect('error');
-    setSettledJob(job);
-  }
 
   async function takePhoto(): Promise<void> {
     const camera = cameraRef.current;
@@ -80,7 +64,7 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
       if (activePreset?.coordinates === null) {
         void initializeSitePosition(store, activePreset.id, shutterLocation);
       }
-      void showResult(jobId);
+      void onEnqueue(jobId);
     } catch (error) {
       haptics.playEffect('error');
       setErrorCode(getErrorCode(error));
@@ -89,5 +73,5 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
     }
   }
 
-  return { takePhoto, errorCode, dismissError: () => setErrorCode(null), settledJob };
+  return { takePhoto, errorCode, dismissError: () => setErrorCode(null) };
 }

@@ -27,10 +27,18 @@ export function useLocationNotice(): LocationNoticeState {
     if (access === 'granted') resetLocationNotice(store);
   }, [access, store]);
 
-  if (access === null || access === 'granted') {
-    return { isOpen: isRequested, toggleNotice: () => setIsRequested(!isRequested) };
+  const isRestricted = access !== null && access !== 'granted';
+  const isOpen = isRestricted ? !isDismissed : isRequested;
+
+  function openNotice(): void {
+    if (isRestricted) resetLocationNotice(store);
+    else setIsRequested(true);
   }
-  return isDismissed
-    ? { isOpen: false, toggleNotice: () => resetLocationNotice(store) }
-    : { isOpen: true, toggleNotice: () => dismissLocationNotice(store, access) };
+
+  function closeNotice(): void {
+    if (isRestricted) dismissLocationNotice(store, access);
+    setIsRequested(false);
+  }
+
+  return { isOpen, toggleNotice: isOpen ? closeNotice : openNotice };
 }
