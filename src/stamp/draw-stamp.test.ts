@@ -117,6 +117,16 @@ describe('watermark', () => {
     expect(hasWatermark(photo, expectedCorner)).toBe(true);
   });
 
+  it('has a text height of 1.5% of the short edge', async () => {
+    const options = { hasWatermark: true, language: 'zh-Hans' } as const;
+    const draw = await createStampPainter(options, { width: 3000, height: 2000 });
+
+    const { left, right } = await getDrawnRect({ width: 400, height: 200 }, draw);
+
+    // Each of the seven ideographs is as wide as the text height.
+    expect((right - left) / 7).toBeCloseTo(0.015 * 2000, 0);
+  });
+
   it('is absent when hasWatermark is false', async () => {
     expect(hasWatermark(await renderStamp({}), 'tl')).toBe(false);
   });

@@ -7,7 +7,7 @@ import type { GazetteerData } from './gazetteer-data';
 const SEARCH_RADIUS_M = 30_000;
 /** A Chinese city is a prefecture, typically over 100 km across, and the source has few points in it. */
 const CHINA_SEARCH_RADIUS_M = 90_000;
-/** A name is certain if each place with another name is at least this many times as far. */
+/** A name is certain if each place with another name is over this many times as far. */
 const MIN_DISTANCE_RATIO = 3;
 /** Many districts have no point, so the absence of a competing point proves little farther out. */
 const MAX_DISTRICT_DISTANCE_M = 4000;

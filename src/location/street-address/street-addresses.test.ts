@@ -1,5 +1,5 @@
 import { updateSettings } from '@/store/settings';
-import { getCoordinatesAt, ORIGIN } from '@test/create-fix';
+import { createFix, getCoordinatesAt, ORIGIN } from '@test/create-fix';
 import {
   AREA_ADDRESS,
   createLocationFixture,
@@ -160,6 +160,32 @@ describe('OS geocoder', () => {
       expect(streetGeocoder.requests).toHaveLength(4);
     },
   );
+
+  it('is retried with the initial backoff after a success', async () => {
+    const { phone, streetGeocoder, startService } = await createLocationFixture(ENABLED);
+    streetGeocoder.failure = 'error';
+    await startService();
+    streetGeocoder.failure = null;
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    streetGeocoder.failure = 'error';
+    phone.setState({ position: getCoordinatesAt(200) });
+    await jest.advanceTimersByTimeAsync(7000);
+
+    // At 0, 5, 11 and 16 s.
+    expect(streetGeocoder.requests).toHaveLength(4);
+  });
+
+  it('is not called in the background', async () => {
+    const { service, streetGeocoder } = await createLocationFixture({
+      ...ENABLED,
+      appState: 'background',
+    });
+
+    await service.resolveAddress(createFix(), 'en');
+
+    expect(streetGeocoder.requests).toEqual([]);
+  });
 
   it('is not called during the exposure', async () => {
     const { service, streetGeocoder, deliverFix } = await startLocationFixture({

@@ -25,10 +25,19 @@ describe('cycleFlashMode', () => {
 });
 
 describe('flipCamera', () => {
-  it('turns off the torch and resets the zoom', () => {
-    const update = flipCamera(createState({ flashMode: 'torch', zoom: 0.4 }));
+  it.each([
+    ['back', 'front'],
+    ['front', 'back'],
+  ] as const)('goes from %s to %s', (facing, expectedFacing) => {
+    expect(flipCamera(createState({ facing })).facing).toBe(expectedFacing);
+  });
 
-    expect(update).toEqual({ facing: 'front', flashMode: 'off', zoom: 0 });
+  it('resets the zoom', () => {
+    expect(flipCamera(createState({ zoom: 0.4 })).zoom).toBe(0);
+  });
+
+  it('turns off the torch', () => {
+    expect(flipCamera(createState({ flashMode: 'torch' })).flashMode).toBe('off');
   });
 
   it('keeps any other flash mode', () => {
