@@ -11,13 +11,13 @@ import { Button } from '@/ui/button';
 import { Footer, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme';
-import roofImage from '@assets/images/roof.jpg';
+import streetImage from '@assets/images/street.jpg';
 
 function SamplePhoto(): ReactNode {
   const { language } = useLocale();
   const time = useCurrentPhotoTime(useIsFocused());
   const stamp = useMemo(() => createSampleStamp({ language, size: 'l' }, time), [language, time]);
-  return <StampedImage source={roofImage} stamp={stamp} style={styles.photo} />;
+  return <StampedImage source={streetImage} stamp={stamp} style={styles.photo} />;
 }
 
 export function CameraRequestScreen({ onContinue }: { onContinue: () => void }): ReactNode {
