@@ -109,4 +109,12 @@ defineScreenshots([
     },
   },
   { name: 'capture-wrong-site', url: '/?store=owned&siteCount=4', prepare: driveToOtherSite },
+  {
+    name: 'capture-two-notices',
+    url: '/?store=owned&siteCount=4',
+    prepare: async (page) => {
+      await driveToOtherSite(page);
+      await pressButton(page, /^GPS/);
+    },
+  },
 ]);
