@@ -112,7 +112,7 @@ describe('1,000 captures with random write failures, denials and restarts', () =
     run = await runCaptures(app, SEED);
   });
 
-  it('meets each kind of fault many times', () => {
+  it('injects each kind of fault many times', () => {
     expect(run.counts.failures).toBeGreaterThan(200);
     expect(run.counts.outages).toBeGreaterThan(30);
     expect(run.counts.relaunches).toBeGreaterThan(50);

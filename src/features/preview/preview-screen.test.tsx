@@ -70,7 +70,7 @@ describe('Preview', () => {
     expect(screen.getByText('Couldn’t open sharing')).toBeOnTheScreen();
   });
 
-  it('notes a stamp without a location', async () => {
+  it('reports a stamp without a location', async () => {
     await launchApp({ phone: { position: null } });
 
     await pressButton('Shutter');
@@ -79,7 +79,7 @@ describe('Preview', () => {
     expect(screen.getByText(NO_FIX_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('notes nothing while a fix can still arrive', async () => {
+  it('reports no degraded stamp while a fix can still arrive', async () => {
     await launchApp({ phone: { position: null } });
 
     await pressButton('Shutter');
@@ -89,7 +89,7 @@ describe('Preview', () => {
     await advanceTime(FIX_TIMEOUT_MS);
   });
 
-  it('leaves the note to Capture if it is closed while a fix can still arrive', async () => {
+  it('reports a degraded stamp on Capture if it closes before the photo is saved', async () => {
     await launchApp({ phone: { position: null } });
 
     await takePhotoAndLeavePreview();
@@ -186,7 +186,7 @@ describe('full-screen ad', () => {
     expect(queryInterstitial()).toBeNull();
   });
 
-  it('follows the next Preview if the fifth photo was saved after its own', async () => {
+  it('follows the next Preview if Preview was left while the fifth photo was saving', async () => {
     delayRenders(await launchApp({ savedCount: 4 }));
     await takePhotoAndLeavePreview();
     await advanceTime(RENDER_DELAY_MS);
