@@ -44,7 +44,7 @@ interface ScreenState {
   name: string;
   /** A route with URL parameters, which override those of the variant. */
   url: string;
-  /** Also captures the state on a small phone, in dark mode and in each language. */
+  /** Also captures the state on a small phone, with large text, in dark mode and in each language. */
   hasVariants?: boolean;
   /** Performs the user's steps. `t` translates into the variant's language. */
   prepare?: (page: Page, t: TFunction) => Promise<void>;
@@ -61,9 +61,12 @@ function defineScreenshot(name: string, state: ScreenState, variant: Variant) {
     await openApp(page, `${route}?${LANGUAGE_PARAMETERS[variant.language]}&${parameters}`);
     await page.evaluate(() => globalThis.preview.services.loadStampGraphics().then(() => true));
     await state.prepare?.(page, createI18n(variant.language).t);
-    if (variant.fontScale !== undefined) await scaleText(page, variant.fontScale);
     await page.mouse.move(0, 0);
     await page.waitForTimeout(SETTLING_TIME_MS);
+    if (variant.fontScale !== undefined) {
+      await scaleText(page, variant.fontScale);
+      await page.waitForTimeout(SETTLING_TIME_MS);
+    }
 
     const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? testInfo.outputDir;
     await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });

@@ -21,7 +21,9 @@ export async function scaleText(page: Page, fontScale: number) {
       return requestedScale;
     }
 
-    const elements = document.querySelectorAll<HTMLElement>('main :is([dir], input, textarea)');
+    const elements = document.querySelectorAll<HTMLElement>(
+      'main :is([dir], span, input, textarea)',
+    );
     for (const element of elements) {
       const scale = getScale(element);
       const { fontSize, lineHeight } = getComputedStyle(element);

@@ -21,7 +21,7 @@ export function HouseBanner(): ReactNode {
         title={t(`ads.${ad.id}.title`)}
         isTitleStrong
         description={t('ads.bannerCaption')}
-        maxLineCount={1}
+        maxLineCount={2}
         leading={<Image source={ad.bannerImage} alt="" style={styles.image} />}
         trailing={<Icon name="chevron-right" color="muted" />}
         onPress={() => router.navigate('/plus')}

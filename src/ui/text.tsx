@@ -5,6 +5,8 @@ import { Text as PaperText } from 'react-native-paper';
 import { TYPOGRAPHY, usePalette, type ColorName } from './theme';
 
 export const MAX_FONT_SCALE = 2;
+/** Both systems enlarge their own titles less than body text. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -23,7 +25,7 @@ export function Text({
   const palette = usePalette();
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       style={[
         TYPOGRAPHY[variant],
