@@ -70,7 +70,7 @@ export const firstLaunchMessages = defineMessages({
     addressDetail: '주소 표시 범위',
     cityTitle: '시·군·구까지',
     cityBody: '오프라인에서도 휴대폰에서 찾습니다.',
-    streetTitle: '상세 주소까지',
+    streetTitle: '도로명 주소까지',
     streetBody: {
       apple: '현재 위치를 Apple 지도로 보냅니다.',
       google: '현재 위치를 Google로 보냅니다.',

@@ -241,7 +241,7 @@ export const helpMessages = defineMessages({
         body: 'Plus에서는 셔터 위의 T를 눌러 40자까지 입력할 수 있습니다. 바꾸기 전까지 모든 사진에 들어갑니다.\n최근 메모 8개는 한 번만 눌러 고를 수 있습니다. 메모를 빼려면 ‘$t(customLine.clear)’, ‘$t(common.done)’ 순서로 누르세요.',
       },
       address: {
-        title: '상세 주소 넣기',
+        title: '도로명 주소 넣기',
         body: '시·군·구는 휴대폰 안에서 찾으므로 통신이 안 돼도 표시됩니다. 도로명까지 넣으려면 설정의 ‘$t(settings.streetAddress)’ 기능을 켜세요. 처음 가는 곳에서는 인터넷 연결이 필요합니다.\n경계 지역처럼 확실하지 않은 곳에는 ‘부근’이 붙습니다. 정확한 주소를 넣으려면 현장에 주소를 입력하세요.',
       },
       noAddress: {

@@ -120,7 +120,7 @@ export const privacyMessages = defineMessages({
         body: '위치 권한은 선택 사항이며 백그라운드에서는 쓰지 않습니다. ‘$t(settings.streetAddress)’ 설정이 꺼져 있으면 휴대폰 안에서 시·군·구를 찾고, 앱이 위치를 밖으로 보내지 않습니다.',
       },
       streetAddress: {
-        title: '상세 주소 조회',
+        title: '도로명 주소 조회',
         body: '‘$t(settings.streetAddress)’ 설정을 켜면 주소를 찾기 위해 현재 위치와 스탬프를 넣을 사진의 위치가 휴대폰에서 {{vendor}}에 전송됩니다. 사진 자체는 전송되지 않습니다. 주소는 위치와 함께 최대 500개까지 휴대폰에 보관하며 30일 동안 다시 사용합니다.',
       },
       photos: {
