@@ -7,7 +7,7 @@ import type { SaveQueue } from '@/photo/queue/save-queue';
 
 import { hasEdits, type BatchPhoto, type BatchSettings } from './batch-photo';
 
-export interface SaveFailure extends PhotoFailure {
+interface SaveFailure extends PhotoFailure {
   thumbnailUri: string;
 }
 
@@ -17,7 +17,7 @@ export interface SaveResult {
   blockingErrorCode: AppErrorCode | null;
 }
 
-export type BatchActivity =
+type BatchActivity =
   | { status: 'editing' | 'picking' }
   | { status: 'loading' | 'saving'; progress: BatchProgress }
   | { status: 'finished'; result: SaveResult };

@@ -4,7 +4,7 @@ import { parseDateTime, parseMillisecond } from './parse-date-time';
 import { getTagText, type PhotoTags, type TagGroup } from './photo-tags';
 import { parseUtcOffset } from './utc-offset';
 
-export type TakenAtSource = 'exifOriginal' | 'exifCreateDate' | 'xmp';
+type TakenAtSource = 'exifOriginal' | 'exifCreateDate' | 'xmp';
 
 export interface TakenAtReading {
   takenAt: PhotoTime | null;

@@ -39,7 +39,7 @@ export type SavingJob = JobAttempt & JobProgress & { status: 'saving' };
 export type FailedJob = JobAttempt & JobProgress & { status: 'failed'; errorCode: AppErrorCode };
 
 /** A photo without a record of its capture time. It is never stamped. */
-export interface RecoveredJob extends JobSource {
+interface RecoveredJob extends JobSource {
   status: 'recovered';
   details: null;
   output: null;

@@ -21,7 +21,7 @@ import {
   type SettledJob,
 } from './save-job';
 
-export interface SaveRequest {
+interface SaveRequest {
   /** A file in the `camera` or `temporary` directory, which the queue then owns. */
   sourceUri: string;
   details: PhotoDetails;
