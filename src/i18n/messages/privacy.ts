@@ -38,7 +38,7 @@ export const privacyMessages = defineMessages({
   },
   ja: {
     title: 'プライバシー',
-    summaryTitle: '写真が私たちに届くことはありません',
+    summaryTitle: '写真は外部に送信されません',
     summaryBody: 'アカウントもサーバーもなく、利用状況の解析や追跡も行いません。',
     topics: {
       metadata: {
