@@ -161,6 +161,16 @@ describe('lateLocation of a press before a restarted watch has a fix', () => {
     expect(await lateLocation).toMatchObject({ position: ORIGIN, address: AREA_ADDRESS });
   });
 
+  it('is noFix if an inaccurate fix shows that the phone has moved', async () => {
+    const { service, deliverFix } = await restartWatchAfter(45_000);
+
+    const { lateLocation } = service.captureLocation();
+    await deliverFix({ ...getCoordinatesAt(600), accuracyM: 150 });
+    await jest.advanceTimersByTimeAsync(1500);
+
+    expect(await lateLocation).toEqual({ status: 'noFix' });
+  });
+
   it('is null if the watch was stopped for only 10 s', async () => {
     const { service } = await restartWatchAfter(10_000);
 

@@ -3,6 +3,7 @@ import type { LocationFix, LocationResult } from '@/core/location';
 import type { Services } from '@/services/services';
 
 import { lookUpAreaAddress } from './area-address';
+import { isFixUsable } from './fix-policy';
 import { createLocationResult, createResultWithoutFix } from './location-result';
 import type { LocationTracker } from './location-tracker';
 import type { StreetAddresses } from './street-address/street-addresses';
@@ -49,7 +50,10 @@ export async function waitForLateLocation(
   // Timers stop while the app is suspended, so a much later fix can arrive before the timeout.
   const isInTime = lateFix !== null && (remainingMs >= 0 || lateFix.measuredAtMs <= deadlineMs);
   const fix = isInTime ? lateFix : shutterFix;
-  if (fix === null) return createResultWithoutFix(tracker.state.getState().access);
+  const { fix: trackedFix, access } = tracker.state.getState();
+  // The tracker drops an unexpired fix when an inaccurate one shows that the phone has moved.
+  const hasMoved = fix !== null && trackedFix === null && isFixUsable(fix, clock.getNowMs());
+  if (fix === null || hasMoved) return createResultWithoutFix(access);
   const address =
     streetAddresses.findAddress(fix, language) ??
     (await lookUpAreaAddress(gazetteer, fix, language, Math.max(remainingMs, 0)));

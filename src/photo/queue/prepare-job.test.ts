@@ -78,12 +78,12 @@ it('resumes without a position if termination came before the fix', async () => 
   });
 });
 
-it('keeps the position from the shutter press if the late result has none', async () => {
+it('omits the position from the shutter press if the late result withdraws it', async () => {
   const lateLocation = Promise.resolve<LocationResult>({ status: 'noFix' });
 
   const id = await app.processPhoto({ location: FIX, lateLocation });
 
-  expect(app.getJob(id)?.details?.location).toEqual(FIX);
+  expect(app.getJob(id)?.details?.location).toEqual({ status: 'noFix' });
 });
 
 it('saves the photo if lateLocation rejects', async () => {

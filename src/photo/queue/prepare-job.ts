@@ -1,4 +1,4 @@
-import { getPosition, type LocationResult } from '@/core/location';
+import type { LocationResult } from '@/core/location';
 import { runWithTimeout } from '@/core/run-with-timeout';
 
 import { getSourceUri } from './job-files';
@@ -35,7 +35,7 @@ async function addLateLocation(
   if (lateLocation === null) return;
   const location = await runWithTimeout('lateLocation', MAX_LOCATION_WAIT_MS, lateLocation);
   const job = repository.getSavingJob(id);
-  if (job.nextStep === 'stamp' && getPosition(location) !== null) {
+  if (job.nextStep === 'stamp') {
     repository.setJob({ ...job, details: { ...job.details, location } });
   }
 }

@@ -25,7 +25,7 @@ interface SaveRequest {
   /** A file in the `camera` or `temporary` directory, which the queue then owns. */
   sourceUri: string;
   details: PhotoDetails;
-  /** Replaces `details.location` if it has a position. The render waits for it. */
+  /** Replaces `details.location`. The render waits for it. */
   lateLocation: Promise<LocationResult> | null;
 }
 
