@@ -7,7 +7,7 @@ const BASE_URL = `http://localhost:${PORT}`;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '50%',
   timeout: 600_000,
   expect: { timeout: 60_000 },
   reporter: 'list',
