@@ -24,7 +24,7 @@ const sharedConfig = {
 module.exports = {
   maxWorkers: '100%',
   // A larger worker takes longer to exit than Jest waits for it.
-  workerIdleMemoryLimit: '400MB',
+  workerIdleMemoryLimit: '700MB',
   // renderRouter transforms the routes inside the first test of a file, which is slow on a cold cache.
   testTimeout: 180_000,
   projects: [
