@@ -1,3 +1,4 @@
+import { getFileName } from '@/photo/queue/job-files';
 import type { FileStorage } from '@/services/file-storage';
 
 /** A file outside the app: in the photo library, or handed to the share sheet. */
@@ -7,5 +8,5 @@ export interface ExportedFile {
 }
 
 export async function readExportedFile(files: FileStorage, uri: string): Promise<ExportedFile> {
-  return { fileName: uri.slice(uri.lastIndexOf('/') + 1), bytes: await files.readBytes(uri) };
+  return { fileName: getFileName(uri), bytes: await files.readBytes(uri) };
 }
