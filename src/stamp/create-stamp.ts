@@ -34,7 +34,7 @@ function getAddress(options: StampOptions, location: LocationResult): string | n
   return normalizeField(options.addressOverride) ?? normalizeField(geocodedAddress);
 }
 
-function getCoordinates(options: StampOptions, location: LocationResult): string | null {
+function getCoordinatesText(options: StampOptions, location: LocationResult): string | null {
   const position = getPosition(location);
   if (options.format !== 'dateAddressGps' || position === null) return null;
   return formatCoordinates(position);
@@ -51,7 +51,7 @@ export function createStamp(
       siteName: normalizeField(options.siteName),
       dateTime: formatDateTime(takenAt.local, options),
       address: getAddress(options, location),
-      coordinates: getCoordinates(options, location),
+      coordinates: getCoordinatesText(options, location),
       customLine: normalizeField(options.customLine),
     },
     style: { position, size, color },
