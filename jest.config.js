@@ -23,7 +23,7 @@ const sharedConfig = {
 
 module.exports = {
   maxWorkers: '100%',
-  // A larger worker takes longer to exit than Jest waits for it.
+  // A large worker exits slowly, and Jest warns about one that takes over 500 ms.
   workerIdleMemoryLimit: '700MB',
   // renderRouter transforms the routes inside the first test of a file, which is slow on a cold cache.
   testTimeout: 180_000,
