@@ -1,5 +1,4 @@
 import { getErrorCode, type AppErrorCode } from '@/core/app-error';
-import { runWithTimeout } from '@/core/run-with-timeout';
 import { getMessages } from '@/i18n/get-messages';
 import type { ThumbnailServices } from '@/photo/import/create-thumbnail';
 import type { Services } from '@/services/services';
@@ -9,9 +8,6 @@ import { createReportHtml, type EmbeddedEntry } from './create-report-html';
 import { PAGE_SIZES_PT } from './page-layout';
 import type { Report } from './report';
 import { encodeImageBase64, getImageBudgetBytes } from './report-image';
-
-/** expo-print never settles if the OS terminates its web view's process. */
-const PRINT_TIMEOUT_MS = 180_000;
 
 type ReportServices = ThumbnailServices & Pick<Services, 'pdfPrinter'>;
 
@@ -36,8 +32,7 @@ async function printReport(
   html: string,
   signal: AbortSignal | undefined,
 ): Promise<ReportResult> {
-  const printing = pdfPrinter.printToPdf(html, PAGE_SIZES_PT[report.paperSize]);
-  const printedUri = await runWithTimeout('printToPdf', PRINT_TIMEOUT_MS, printing);
+  const printedUri = await pdfPrinter.printToPdf(html, PAGE_SIZES_PT[report.paperSize]);
   try {
     if (signal?.aborted) return { status: 'cancelled' };
     const fallbackTitle = getMessages(report.language).report.title;
