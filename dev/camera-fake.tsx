@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, type ComponentType, type ReactNode } fr
 import { useStore } from 'zustand';
 
 import { AppError } from '@/core/app-error';
-import type { Camera, CameraViewProps } from '@/services/camera';
+import type { Camera, CameraViewProps, CapturedPhoto } from '@/services/camera';
 import type { FileStorage } from '@/services/file-storage';
 
 import type { FakePhone } from './fake-phone';
@@ -27,8 +27,8 @@ export function createCameraFake(
 ): CameraFake {
   let activeSettings: CameraSettings | null = null;
 
-  async function takePhoto(): Promise<string> {
-    const { camera } = phone.getState();
+  async function takePhoto(): Promise<CapturedPhoto> {
+    const { camera, tilt } = phone.getState();
     if (camera !== 'working' || activeSettings === null) {
       const isActive = String(activeSettings !== null);
       throw new AppError(
@@ -38,7 +38,7 @@ export function createCameraFake(
     }
     const uri = files.getUri('camera', `${crypto.randomUUID()}.jpg`);
     await files.writeBytes(uri, await sensor.captureJpeg(activeSettings));
-    return uri;
+    return { uri, mayAssumePortrait: tilt === 'flat' };
   }
 
   function View(props: CameraViewProps): ReactNode {

@@ -8,6 +8,8 @@ import { SAMPLE_LOCATIONS } from './sample-locations';
 
 export const fakePhoneSchema = z.object({
   orientation: z.literal(DEVICE_ORIENTATIONS).default(0),
+  /** While `flat`, the camera delivers portrait photos in every `orientation`. */
+  tilt: z.enum(['upright', 'flat']).default('upright'),
   scene: z.enum(['roof', 'street', 'skyline']).default('street'),
   camera: z.enum(['working', 'starting', 'startFails', 'captureFails']).default('working'),
   cameraPermission: z.enum(['granted', 'undetermined', 'denied']).default('granted'),

@@ -43,6 +43,15 @@ test('a phone held sideways saves a landscape photo', async ({ page }) => {
   expect(runExiftool(photoPath, '-Orientation#')).toBe('1');
 });
 
+test('a sideways phone that points at the floor saves a landscape photo', async ({ page }) => {
+  await openApp(page, '/?quality=light&orientation=90');
+  await page.getByLabel('tilt').selectOption('flat');
+
+  const photoPath = await takeAndDownloadPhoto(page);
+
+  expect(runExiftool(photoPath, '-ImageSize')).toBe('2048x1536');
+});
+
 test('an offline phone stamps the address from the bundled gazetteer', async ({ page }) => {
   await openApp(page, '/?quality=light&network=offline&position=30.2672,-97.7431');
   await expect(page.getByTestId('stamp-overlay')).toHaveAccessibleName(/Austin, Texas$/);

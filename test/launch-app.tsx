@@ -2,6 +2,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import initSqlJs from 'sql.js';
 
 import type { DeviceOrientation, Size } from '@/core/geometry';
+import type { CameraFacing } from '@/services/camera';
 import type { HapticEffect } from '@/services/haptics';
 import { ServicesContext } from '@/services/services';
 import { openAppStore } from '@/store/app-store';
@@ -20,8 +21,11 @@ import { advanceTime } from './user-actions';
 const LAUNCH_TIME = new Date('2027-01-08T16:42:07-08:00');
 export const GAZETTEER_ADDRESS = 'Portland, Oregon';
 
-/** The EXIF Orientation with which a phone tags its landscape sensor image. */
-const EXIF_ORIENTATIONS: Record<DeviceOrientation, number> = { 0: 6, 90: 1, 180: 8, 270: 3 };
+/** The EXIF Orientation with which an iPhone tags its landscape sensor image. */
+const EXIF_ORIENTATIONS: Record<CameraFacing, Record<DeviceOrientation, number>> = {
+  back: { 0: 6, 90: 1, 180: 8, 270: 3 },
+  front: { 0: 6, 90: 3, 180: 8, 270: 1 },
+};
 
 export interface LaunchOptions extends StoredData {
   url?: string;
@@ -44,11 +48,14 @@ async function createTestServices(phone: FakePhone, sensorSize: Size, pickerFile
     loadStampGraphics: loadNodeGraphics,
     sensor: {
       LiveImage: () => null,
-      captureJpeg: () =>
-        createJpegFixture({
+      captureJpeg: ({ facing }) => {
+        const { orientation, tilt } = phone.getState();
+        return createJpegFixture({
           size: sensorSize,
-          exifOrientation: EXIF_ORIENTATIONS[phone.getState().orientation],
-        }),
+          exifOrientation: EXIF_ORIENTATIONS[facing][orientation],
+          taggedOrientation: EXIF_ORIENTATIONS[facing][tilt === 'flat' ? 0 : orientation],
+        });
+      },
     },
     selectFiles: () => Promise.resolve(pickerFiles.splice(0)),
     skia: (await loadNodeGraphics()).skia,

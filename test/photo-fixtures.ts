@@ -47,6 +47,8 @@ export interface JpegFixtureOptions {
   /** The stored size, before `exifOrientation` applies. */
   size?: Size;
   exifOrientation?: number;
+  /** Written to EXIF instead of `exifOrientation`, as by a camera that misjudges its rotation. */
+  taggedOrientation?: number;
   /** Written as given, such as `2026:01:08 16:42:07`. */
   dateTimeOriginal?: string;
   /** Written as given, such as `+09:00`. */
@@ -75,7 +77,10 @@ function createExifFixture(options: JpegFixtureOptions): JpegSegment {
   const { exifOrientation = 1, dateTimeOriginal = null, utcOffset = null, position } = options;
   const { image = [], exif = [], gps = [] } = options.fields ?? {};
   const tiff = encodeTiff({
-    image: [[IMAGE_TAGS.orientation, encodeShort(exifOrientation)], ...image],
+    image: [
+      [IMAGE_TAGS.orientation, encodeShort(options.taggedOrientation ?? exifOrientation)],
+      ...image,
+    ],
     exif: [
       [EXIF_TAGS.colorSpace, encodeShort(1)],
       [EXIF_TAGS.dateTimeOriginal, encodeText(dateTimeOriginal)],

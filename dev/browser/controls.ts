@@ -9,6 +9,7 @@ const { shape } = fakePhoneSchema;
 export const CONTROL_GROUPS: Record<string, Partial<Record<keyof FakePhoneState, string[]>>> = {
   Camera: {
     orientation: DEVICE_ORIENTATIONS.map(String),
+    tilt: shape.tilt.unwrap().options,
     scene: shape.scene.unwrap().options,
     camera: shape.camera.unwrap().options,
   },

@@ -38,6 +38,17 @@ async function drawUprightScene(framing: Framing, longEdgePx: number): Promise<O
   return canvas;
 }
 
+/** Returns a portrait frame that shows `scene` rotated clockwise by `degrees`. */
+function drawPortraitFrame(scene: OffscreenCanvas, degrees: number): OffscreenCanvas {
+  const { width, height } = scene;
+  const frame = new OffscreenCanvas(Math.min(width, height), Math.max(width, height));
+  const center = new DOMMatrix().translate(frame.width / 2, frame.height / 2);
+  const context = frame.getContext('2d');
+  context?.setTransform(center.rotate(degrees));
+  context?.drawImage(scene, -width / 2, -height / 2);
+  return frame;
+}
+
 /** Shows a sample photograph and captures it at 12 MP. */
 export function createSceneSensor(phone: FakePhone): ImageSensor {
   function LiveImage({ facing, zoom }: CameraSettings): ReactNode {
@@ -46,11 +57,9 @@ export function createSceneSensor(phone: FakePhone): ImageSensor {
 
     useEffect(() => {
       void drawUprightScene({ scene, orientation, facing, zoom }, LIVE_SIZE.height).then(
-        (frame) => {
-          const center = new DOMMatrix().translate(LIVE_SIZE.width / 2, LIVE_SIZE.height / 2);
-          const context = canvasRef.current?.getContext('2d');
-          context?.setTransform(center.rotate(orientation));
-          context?.drawImage(frame, -frame.width / 2, -frame.height / 2);
+        (uprightScene) => {
+          const frame = drawPortraitFrame(uprightScene, orientation);
+          canvasRef.current?.getContext('2d')?.drawImage(frame, 0, 0);
         },
       );
     }, [scene, orientation, facing, zoom]);
@@ -59,7 +68,11 @@ export function createSceneSensor(phone: FakePhone): ImageSensor {
   }
 
   async function captureJpeg(settings: CameraSettings): Promise<Uint8Array> {
-    const canvas = await drawUprightScene({ ...phone.getState(), ...settings }, PHOTO_LONG_EDGE_PX);
+    const { scene, orientation, tilt } = phone.getState();
+    let canvas = await drawUprightScene({ scene, orientation, ...settings }, PHOTO_LONG_EDGE_PX);
+    if (tilt === 'flat') {
+      canvas = drawPortraitFrame(canvas, settings.facing === 'back' ? orientation : -orientation);
+    }
     const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
     return new Uint8Array(await blob.arrayBuffer());
   }

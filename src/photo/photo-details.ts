@@ -16,6 +16,11 @@ export const photoDetailsSchema = z.object({
   quality: z.enum(PHOTO_QUALITIES),
   /** For the capture record only, and 0 for an import. The file's EXIF Orientation rotates the pixels. */
   deviceOrientation: z.literal(DEVICE_ORIENTATIONS),
+  /**
+   * Set if the camera may have lost the phone's landscape orientation. If the upright source is
+   * then portrait, it is rotated clockwise by this angle.
+   */
+  landscapeRotationDegrees: z.literal([90, 270]).optional(),
 });
 
 /** Everything besides the source file that determines a stamped photo. A save job persists it. */

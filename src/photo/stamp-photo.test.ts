@@ -94,6 +94,30 @@ it.each([
   expect(readQuantizationTable(jpeg)).toEqual(readQuantizationTable(expectedJpeg));
 });
 
+describe('landscapeRotationDegrees', () => {
+  it.each([
+    { taggedOrientation: 6, degrees: 270, exifOrientation: 1, size: { width: 640, height: 480 } },
+    { taggedOrientation: 8, degrees: 90, exifOrientation: 1, size: { width: 640, height: 480 } },
+    { taggedOrientation: 1, degrees: 270, exifOrientation: 8, size: { width: 480, height: 640 } },
+    { taggedOrientation: 2, degrees: 90, exifOrientation: 7, size: { width: 480, height: 640 } },
+  ] as const)(
+    'rotates a portrait source with Orientation $taggedOrientation by $degrees',
+    async ({ degrees, ...options }) => {
+      const source = await createJpegFixture(options);
+
+      const jpeg = await stampFixture(source, { landscapeRotationDegrees: degrees });
+
+      expect(getCornerColors(await decodePhoto(jpeg))).toEqual(CORNER_COLORS);
+    },
+  );
+
+  it('leaves a landscape source unrotated', async () => {
+    const jpeg = await stampFixture(await createJpegFixture(), { landscapeRotationDegrees: 90 });
+
+    expect(getCornerColors(await decodePhoto(jpeg))).toEqual(CORNER_COLORS);
+  });
+});
+
 describe('size', () => {
   it.each([
     { width: 640, height: 480 },

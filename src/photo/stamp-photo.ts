@@ -9,7 +9,8 @@ import { recordPicture } from '@/stamp/record-picture';
 import { createExifSegment } from './metadata/create-exif-segment';
 import { createXmpSegment } from './metadata/stamp-record';
 import type { PhotoDetails } from './photo-details';
-import { type PhotoSourceServices, readPhotoSource } from './read-photo-source';
+import { getUprightSize, rotateExifOrientation } from './photo-geometry';
+import { type PhotoSource, type PhotoSourceServices, readPhotoSource } from './read-photo-source';
 import { getOutputSize, renderSource } from './render-source';
 
 export type StampPhotoServices = PhotoSourceServices &
@@ -21,14 +22,26 @@ export interface StampedPhoto {
   size: Size;
 }
 
+/** Leaves a landscape source unchanged, because its camera kept the orientation. */
+function restoreLandscape(
+  source: PhotoSource,
+  { landscapeRotationDegrees }: PhotoDetails,
+): PhotoSource {
+  const { width, height } = getUprightSize(source.container, source.exifOrientation);
+  if (landscapeRotationDegrees === undefined || width >= height) return source;
+  const exifOrientation = rotateExifOrientation(source.exifOrientation, landscapeRotationDegrees);
+  return { ...source, exifOrientation };
+}
+
 /** Stamps the photo at `sourceUri`, which it only reads. */
 export async function stampPhoto(
   services: StampPhotoServices,
   sourceUri: string,
-  { stampOptions, takenAt, location, quality, origin, isDateEdited }: PhotoDetails,
+  details: PhotoDetails,
 ): Promise<StampedPhoto> {
+  const { stampOptions, takenAt, location, quality, origin, isDateEdited } = details;
   const graphics = await services.loadStampGraphics();
-  const source = await readPhotoSource(services, sourceUri);
+  const source = restoreLandscape(await readPhotoSource(services, sourceUri), details);
   const { maxLongEdgePx, jpegQuality } = ENCODING_OPTIONS[quality];
   const size = getOutputSize(source, maxLongEdgePx);
   const stamp = createStamp(stampOptions, takenAt, location);

@@ -5,12 +5,19 @@ import type { DeviceOrientation } from '@/core/geometry';
 export type CameraFacing = 'back' | 'front';
 export type FlashMode = 'off' | 'auto' | 'on' | 'torch';
 
-export interface CameraHandle {
+export interface CapturedPhoto {
+  /** An unmirrored JPEG in the cache, which the caller owns. Its EXIF Orientation makes it upright. */
+  uri: string;
   /**
-   * Resolves with the URI of an unmirrored JPEG in the cache, which the caller then owns. Its EXIF
-   * Orientation makes it upright. Rejects with `cameraFailed` or `storageFull`.
+   * True if the phone was flat, and the camera may have assumed portrait instead of the last
+   * reported orientation.
    */
-  takePhoto: () => Promise<string>;
+  mayAssumePortrait: boolean;
+}
+
+export interface CameraHandle {
+  /** Rejects with `cameraFailed` or `storageFull`. */
+  takePhoto: () => Promise<CapturedPhoto>;
 }
 
 export interface CameraViewProps {
@@ -23,6 +30,7 @@ export interface CameraViewProps {
   zoom: number;
   /** `takePhoto` may be called only while the last reported value is true. */
   onReadyChange: (isReady: boolean) => void;
+  /** A flat phone keeps its last orientation. */
   onOrientationChange: (orientation: DeviceOrientation) => void;
   /** The camera could not start. Remount the view to try again. */
   onError: (error: Error) => void;

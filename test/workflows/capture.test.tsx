@@ -6,6 +6,8 @@ import { getPresets } from '@/store/presets';
 import { readSavedStamps } from '../capture-actions';
 import { getCoordinatesAt, ORIGIN } from '../create-fix';
 import { launchApp, type LaunchOptions, type TestApp } from '../launch-app';
+import { decodePhoto, getCornerColors, getStampCorner } from '../photo-assertions';
+import { CORNER_COLORS } from '../photo-fixtures';
 import { delayRenders, RENDER_DELAY_MS } from '../save-faults';
 import { advanceTime, enterText, pressButton } from '../user-actions';
 
@@ -81,6 +83,53 @@ describe('continuous capture', () => {
     expect(announce).toHaveBeenCalledWith('Photo saved');
     expect(screen.queryByText('Photo saved')).toBeNull();
   });
+});
+
+describe('phone pointed at the floor', () => {
+  it.each([
+    { facing: 'back', orientation: 0, size: { width: 480, height: 640 } },
+    { facing: 'back', orientation: 90, size: { width: 640, height: 480 } },
+    { facing: 'back', orientation: 270, size: { width: 640, height: 480 } },
+    { facing: 'front', orientation: 90, size: { width: 640, height: 480 } },
+    { facing: 'front', orientation: 270, size: { width: 640, height: 480 } },
+  ] as const)(
+    'saves an upright photo from the $facing camera after orientation $orientation',
+    async ({ facing, orientation, size }) => {
+      const app = await launchApp({ phone: { orientation, tilt: 'flat' } });
+      if (facing === 'front') await pressButton('Switch to front camera');
+
+      await pressButton('Shutter');
+
+      const photo = await decodePhoto(app.getLastPhotoBytes());
+      expect(photo.size).toEqual(size);
+      expect(getCornerColors(photo)).toEqual(CORNER_COLORS);
+      expect(getStampCorner(photo)).toBe('br');
+    },
+  );
+
+  it('keeps the rotation of a photo that is stamped after a restart', async () => {
+    const app = await launchApp({ phone: { orientation: 90, tilt: 'flat' } });
+    const { photoRenderer } = app.services;
+    jest.spyOn(photoRenderer, 'executeRender').mockReturnValueOnce(new Promise(jest.fn()));
+    await pressButton('Shutter');
+
+    await app.relaunch();
+
+    expect(getCornerColors(await decodePhoto(app.getLastPhotoBytes()))).toEqual(CORNER_COLORS);
+  });
+});
+
+it("keeps the camera's rotation when an upright phone turns at the shutter press", async () => {
+  const app = await launchApp({ phone: { orientation: 90 } });
+  // The haptic plays after the shutter reads the orientation, and before the camera does.
+  jest.spyOn(app.services.haptics, 'playEffect').mockImplementationOnce(() => {
+    app.phone.setState({ orientation: 0 });
+    return 0;
+  });
+
+  await pressButton('Shutter');
+
+  expect((await decodePhoto(app.getLastPhotoBytes())).size).toEqual({ width: 480, height: 640 });
 });
 
 describe('last photo button', () => {

@@ -63,9 +63,10 @@ function renderCamera(initialProps: Partial<CameraViewProps> = {}) {
     ...callbacks,
     results,
     setProps: (props: Partial<CameraViewProps>) => screen.rerender(createView(props)),
+    takePhoto: () => act(async () => ref.current?.takePhoto()),
     startCapture: () =>
       act(async () => {
-        void ref.current?.takePhoto().then(recordResult, recordResult);
+        void ref.current?.takePhoto().then(({ uri }) => recordResult(uri), recordResult);
         await jest.advanceTimersByTimeAsync(0);
       }),
   };
@@ -185,6 +186,8 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
 });
 
 describe('on iOS only', () => {
+  beforeEach(() => setPlatform('ios', '17.0'));
+
   it('stops the session and the sensor without unmounting', () => {
     renderReadyCamera().setProps({ isActive: false });
     expect(getNativeProps()).toMatchObject({
@@ -220,6 +223,55 @@ describe('on iOS only', () => {
     act(() => getNativeProps().onResponsiveOrientationChanged?.({ orientation }));
     expect(getNativeProps().responsiveOrientationWhenOrientationLocked).toBe(true);
     expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
+  });
+
+  it('keeps the accelerometer off, because the camera reports its orientation', () => {
+    renderReadyCamera();
+    expect(sensorListeners.size).toBe(0);
+  });
+});
+
+describe('on iOS 16, whose camera returns to portrait without an event', () => {
+  beforeEach(() => setPlatform('ios', '16.7.10'));
+
+  it.each([
+    [0, -0.75, 0],
+    [-0.75, 0, 90],
+    [0, 0.75, 180],
+    [0.75, 0, 270],
+  ])('reports gravity x=%d y=%d as %i', (x, y, expected) => {
+    const camera = renderReadyCamera();
+    emitGravity(-x, -y, 0);
+    emitGravity(x, y, 0);
+    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
+  });
+
+  it('phone pointed at the floor: stays landscape', () => {
+    const camera = renderReadyCamera();
+    emitGravity(-1, 0, 0);
+    emitGravity(0, -0.7, -0.71);
+    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(90);
+  });
+});
+
+describe.each([
+  ['android', 35],
+  ['ios', '16.7.10'],
+] as const)('a photo on %s %s', (os, version) => {
+  beforeEach(() => setPlatform(os, version));
+
+  it('may assume portrait while the phone is flat', async () => {
+    const camera = renderReadyCamera();
+    emitGravity(1, 0, 0);
+    emitGravity(0.05, 0.08, -0.99);
+    expect(await camera.takePhoto()).toMatchObject({ mayAssumePortrait: true });
+  });
+
+  it('does not assume portrait after the phone is raised', async () => {
+    const camera = renderReadyCamera();
+    emitGravity(0.05, 0.08, -0.99);
+    emitGravity(1, 0, 0);
+    expect(await camera.takePhoto()).toMatchObject({ mayAssumePortrait: false });
   });
 });
 
@@ -265,15 +317,25 @@ describe('on Android only', () => {
     expect(camera.onOrientationChange).toHaveBeenLastCalledWith(90);
   });
 
-  it.each([{ facing: 'front' }, { isActive: false }] as const)(
-    'reports portrait, as the camera does, after a rebind while flat (%j)',
+  describe.each([{ facing: 'front' }, { isActive: false }] as const)(
+    'after a rebind (%j) while flat',
     (props) => {
-      const camera = renderReadyCamera();
-      emitGravity(1, 0, 0);
-      camera.setProps(props);
-      camera.setProps({});
-      emitGravity(0.05, 0.08, -0.99);
-      expect(camera.onOrientationChange).toHaveBeenLastCalledWith(0);
+      function rebindCamera(gravityX: number, gravityY: number) {
+        const camera = renderReadyCamera();
+        emitGravity(gravityX, gravityY, 0);
+        camera.setProps(props);
+        camera.setProps({});
+        emitGravity(0.05, 0.08, -0.99);
+        return camera;
+      }
+
+      it('stays landscape', () => {
+        expect(rebindCamera(1, 0).onOrientationChange).toHaveBeenLastCalledWith(90);
+      });
+
+      it('changes from upside down to portrait, as the camera does', () => {
+        expect(rebindCamera(0, -1).onOrientationChange).toHaveBeenLastCalledWith(0);
+      });
     },
   );
 });

@@ -10,7 +10,7 @@ import {
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppError } from '@/core/app-error';
-import type { CameraFacing, CameraViewProps, FlashMode } from '@/services/camera';
+import type { CameraFacing, CameraViewProps, CapturedPhoto, FlashMode } from '@/services/camera';
 
 import { capturePhoto } from './capture-photo';
 import { useCameraOrientation } from './use-camera-orientation';
@@ -39,13 +39,13 @@ export function DeviceCameraView({ ref, ...props }: CameraViewProps): ReactNode 
     reportReadiness(isReady);
   }, [isReady]);
 
-  const { orientation, setIosOrientation } = useCameraOrientation(activeFacing);
+  const { orientation, mayAssumePortrait, setIosOrientation } = useCameraOrientation(activeFacing);
   const reportOrientation = useEffectEvent(props.onOrientationChange);
   useEffect(() => {
     if (isActive) reportOrientation(orientation);
   }, [isActive, orientation]);
 
-  async function takePhoto(): Promise<string> {
+  async function takePhoto(): Promise<CapturedPhoto> {
     if (cameraRef.current === null || !isReady || isCapturingRef.current) {
       const state = `isReady=${String(isReady)}, isCapturing=${String(isCapturingRef.current)}`;
       throw new AppError('cameraFailed', `takePhoto failed: ${state}`);
@@ -53,7 +53,7 @@ export function DeviceCameraView({ ref, ...props }: CameraViewProps): ReactNode 
     isCapturingRef.current = true;
     setCapturingFacing(facing);
     try {
-      return await capturePhoto(cameraRef.current);
+      return { uri: await capturePhoto(cameraRef.current), mayAssumePortrait };
     } finally {
       isCapturingRef.current = false;
       setCapturingFacing(null);

@@ -5,9 +5,10 @@ import { Platform } from 'react-native';
 
 import type { DeviceOrientation } from '@/core/geometry';
 import type { CameraFacing } from '@/services/camera';
-import type { Unsubscribe } from '@/services/unsubscribe';
 
 const SAMPLE_INTERVAL_MS = 50;
+const IOS_THRESHOLD_G = 0.75;
+const FIRST_IOS_VERSION_WITH_EVENTS = 17;
 
 const IOS_ORIENTATIONS: Record<CameraOrientation, DeviceOrientation> = {
   portrait: 0,
@@ -26,35 +27,53 @@ function getAndroidOrientation({ x, y, z }: AccelerometerMeasurement): DeviceOri
   return y > 0 ? 0 : 180;
 }
 
-function watchAndroidOrientation(onSample: (orientation: DeviceOrientation) => void): Unsubscribe {
-  let orientation: DeviceOrientation = 0;
-  Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
-  const subscription = Accelerometer.addListener((measurement) => {
-    orientation = getAndroidOrientation(measurement) ?? orientation;
-    onSample(orientation);
-  });
-  return () => subscription.remove();
+/** Applies the threshold of expo-camera on iOS. Returns null while the phone is flat. */
+function getIosOrientation({ x, y }: AccelerometerMeasurement): DeviceOrientation | null {
+  if (Math.abs(x) >= IOS_THRESHOLD_G) return x < 0 ? 90 : 270;
+  if (Math.abs(y) >= IOS_THRESHOLD_G) return y < 0 ? 0 : 180;
+  return null;
+}
+
+/** Android has no such event. On iOS 16, a tilt can reset the camera to portrait without one. */
+function hasReliableOrientationEvent(): boolean {
+  return Platform.OS === 'ios' && parseInt(Platform.Version, 10) >= FIRST_IOS_VERSION_WITH_EVENTS;
 }
 
 interface CameraOrientationState {
-  /** The orientation that expo-camera will give the next photo. */
+  /** A flat phone keeps its last orientation. */
   orientation: DeviceOrientation;
+  /**
+   * While the phone stays flat, the camera assumes portrait: on Android after each start and flip,
+   * and on iOS 16 after the tilt.
+   */
+  mayAssumePortrait: boolean;
   setIosOrientation: (event: { orientation: CameraOrientation }) => void;
 }
 
 /** `activeFacing` is null while the camera is stopped. */
 export function useCameraOrientation(activeFacing: CameraFacing | null): CameraOrientationState {
   const [orientation, setOrientation] = useState<DeviceOrientation>(0);
+  const [mayAssumePortrait, setMayAssumePortrait] = useState(false);
 
-  // Each start and flip rebinds the Android camera, which then takes portrait photos for as long as
-  // the phone stays flat. Restarting the watch gives the overlay the same orientation.
   useEffect(() => {
-    if (Platform.OS !== 'android' || activeFacing === null) return;
-    return watchAndroidOrientation(setOrientation);
+    if (hasReliableOrientationEvent() || activeFacing === null) return;
+    const getOrientation = Platform.OS === 'ios' ? getIosOrientation : getAndroidOrientation;
+    Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
+    const subscription = Accelerometer.addListener((measurement) => {
+      const sampledOrientation = getOrientation(measurement);
+      setMayAssumePortrait(sampledOrientation === null);
+      if (sampledOrientation !== null) setOrientation(sampledOrientation);
+    });
+    return () => {
+      subscription.remove();
+      // A photo's aspect ratio shows that the camera lost landscape, but not that it lost 180.
+      setOrientation((lastOrientation) => (lastOrientation === 180 ? 0 : lastOrientation));
+    };
   }, [activeFacing]);
 
   return {
     orientation,
+    mayAssumePortrait,
     setIosOrientation: (event) => setOrientation(IOS_ORIENTATIONS[event.orientation]),
   };
 }

@@ -11,7 +11,7 @@ import { useServices } from '@/services/services';
 import { useAppStore } from '@/store/app-store';
 
 import { useCameraStore } from './camera/camera-context';
-import { isCameraAvailable } from './camera/camera-state';
+import { getLandscapeRotation, isCameraAvailable } from './camera/camera-state';
 import { initializeSitePosition } from './wrong-site/site-position';
 
 interface Shutter {
@@ -59,7 +59,8 @@ export function useShutter(
     haptics.playEffect('shutter');
 
     try {
-      const sourceUri = await camera.takePhoto();
+      const { uri: sourceUri, mayAssumePortrait } = await camera.takePhoto();
+      if (mayAssumePortrait) details.landscapeRotationDegrees = getLandscapeRotation(cameraState);
       const jobId = saveQueue.enqueueSaveJob({ sourceUri, details, lateLocation });
       if (activePreset?.coordinates === null) {
         void initializeSitePosition(store, activePreset.id, shutterLocation);

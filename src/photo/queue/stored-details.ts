@@ -28,6 +28,7 @@ export const storedDetailsSchema = photoDetailsSchema
     stampOptions: storedOptionsSchema.catch(() => storedOptionsSchema.parse({})),
     quality: details.quality.catch('high'),
     deviceOrientation: details.deviceOrientation.catch(0),
+    landscapeRotationDegrees: details.landscapeRotationDegrees.catch(undefined),
   })
   .nullable()
   .catch(null);

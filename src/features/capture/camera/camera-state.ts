@@ -61,3 +61,14 @@ export function applyOrientation(state: CameraState, orientation: DeviceOrientat
   const shortestDegrees = clockwiseDegrees > 180 ? clockwiseDegrees - 360 : clockwiseDegrees;
   return { orientation, iconAngleDegrees: state.iconAngleDegrees + shortestDegrees };
 }
+
+/**
+ * Returns the clockwise angle that makes a photo upright if the camera assumed portrait, or
+ * undefined unless the phone is in landscape.
+ */
+export function getLandscapeRotation({ orientation, facing }: CameraState): 90 | 270 | undefined {
+  // The cameras face opposite directions, so they see the same turn in opposite directions.
+  if (orientation === 90) return facing === 'back' ? 270 : 90;
+  if (orientation === 270) return facing === 'back' ? 90 : 270;
+  return undefined;
+}
