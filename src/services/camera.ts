@@ -6,11 +6,11 @@ export type CameraFacing = 'back' | 'front';
 export type FlashMode = 'off' | 'auto' | 'on' | 'torch';
 
 export interface CapturedPhoto {
-  /** An unmirrored JPEG in the cache, which the caller owns. Its EXIF Orientation makes it upright. */
+  /** An unmirrored JPEG in the cache, which the caller owns. */
   uri: string;
   /**
-   * True if the phone was flat, and the camera may have assumed portrait instead of the last
-   * reported orientation.
+   * If false, the JPEG's EXIF Orientation makes it upright. If true, the phone was flat, and the
+   * camera may have assumed portrait instead of the last reported orientation.
    */
   mayAssumePortrait: boolean;
 }

@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { CameraView, type CameraViewProps as NativeProps } from 'expo-camera';
 import { Accelerometer } from 'expo-sensors';
 import { createRef } from 'react';
+import { Dimensions } from 'react-native';
 
 import type { CameraHandle, CameraViewProps } from '@/services/camera';
 import { setFreeDiskSpace } from '@test/set-free-disk-space';
@@ -24,6 +25,10 @@ function emitCameraReady() {
 
 function emitGravity(x: number, y: number, z: number) {
   act(() => sensorListeners.forEach((listener) => listener({ x, y, z, timestamp: 0 })));
+}
+
+function setScreenSize(width: number, height: number) {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height, scale: 2, fontScale: 1 });
 }
 
 function advanceTime(durationMs: number) {
@@ -80,6 +85,7 @@ function renderReadyCamera(props: Partial<CameraViewProps> = {}) {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  setScreenSize(390, 844);
   takePicture.mockReset().mockResolvedValue(PICTURE);
   jest.spyOn(CameraView.prototype, 'render').mockReturnValue(<></>);
   jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(takePicture as never);
@@ -317,6 +323,27 @@ describe('on Android only', () => {
     expect(camera.onOrientationChange).toHaveBeenLastCalledWith(90);
   });
 
+  it.each([
+    [30_000, 90],
+    [30_001, 0],
+  ])('after a stop of %i ms in landscape, reports a flat phone as %i', async (stopMs, expected) => {
+    const camera = renderReadyCamera();
+    emitGravity(1, 0, 0);
+    camera.setProps({ isActive: false });
+    await advanceTime(stopMs);
+    camera.setProps({});
+    emitGravity(0.05, 0.08, -0.99);
+    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
+  });
+
+  it("keeps the camera's rotation on a flat tablet", async () => {
+    setScreenSize(600, 960);
+    const camera = renderReadyCamera();
+    emitGravity(1, 0, 0);
+    emitGravity(0.05, 0.08, -0.99);
+    expect(await camera.takePhoto()).toMatchObject({ mayAssumePortrait: false });
+  });
+
   describe.each([{ facing: 'front' }, { isActive: false }] as const)(
     'after a rebind (%j) while flat',
     (props) => {
@@ -331,6 +358,11 @@ describe('on Android only', () => {
 
       it('stays landscape', () => {
         expect(rebindCamera(1, 0).onOrientationChange).toHaveBeenLastCalledWith(90);
+      });
+
+      it('changes from landscape to portrait on a tablet, as the camera does', () => {
+        setScreenSize(600, 960);
+        expect(rebindCamera(1, 0).onOrientationChange).toHaveBeenLastCalledWith(0);
       });
 
       it('changes from upside down to portrait, as the camera does', () => {

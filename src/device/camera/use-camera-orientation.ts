@@ -1,12 +1,15 @@
 import type { CameraOrientation } from 'expo-camera';
 import { Accelerometer, type AccelerometerMeasurement } from 'expo-sensors';
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Dimensions, Platform } from 'react-native';
 
 import type { DeviceOrientation } from '@/core/geometry';
 import type { CameraFacing } from '@/services/camera';
 
 const SAMPLE_INTERVAL_MS = 50;
+/** Covers a look at Preview. After a longer stop, the last orientation may be outdated. */
+const MAX_SAMPLE_GAP_MS = 30_000;
+const MIN_TABLET_EDGE_DP = 600;
 const IOS_THRESHOLD_G = 0.75;
 const FIRST_IOS_VERSION_WITH_EVENTS = 17;
 
@@ -27,7 +30,7 @@ function getAndroidOrientation({ x, y, z }: AccelerometerMeasurement): DeviceOri
   return y > 0 ? 0 : 180;
 }
 
-/** Applies the threshold of expo-camera on iOS. Returns null while the phone is flat. */
+/** Applies the threshold of expo-camera on iOS. Returns null within about 49° of flat. */
 function getIosOrientation({ x, y }: AccelerometerMeasurement): DeviceOrientation | null {
   if (Math.abs(x) >= IOS_THRESHOLD_G) return x < 0 ? 90 : 270;
   if (Math.abs(y) >= IOS_THRESHOLD_G) return y < 0 ? 0 : 180;
@@ -37,6 +40,12 @@ function getIosOrientation({ x, y }: AccelerometerMeasurement): DeviceOrientatio
 /** Android has no such event. On iOS 16, a tilt can reset the camera to portrait without one. */
 function hasReliableOrientationEvent(): boolean {
   return Platform.OS === 'ios' && parseInt(Platform.Version, 10) >= FIRST_IOS_VERSION_WITH_EVENTS;
+}
+
+/** A tablet's sensor axes can be relative to landscape, so they must not rotate its photos. */
+function isTablet(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_EDGE_DP;
 }
 
 interface CameraOrientationState {
@@ -54,6 +63,7 @@ interface CameraOrientationState {
 export function useCameraOrientation(activeFacing: CameraFacing | null): CameraOrientationState {
   const [orientation, setOrientation] = useState<DeviceOrientation>(0);
   const [mayAssumePortrait, setMayAssumePortrait] = useState(false);
+  const lastSampleAtMsRef = useRef(0);
 
   useEffect(() => {
     if (hasReliableOrientationEvent() || activeFacing === null) return;
@@ -61,13 +71,17 @@ export function useCameraOrientation(activeFacing: CameraFacing | null): CameraO
     Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
     const subscription = Accelerometer.addListener((measurement) => {
       const sampledOrientation = getOrientation(measurement);
-      setMayAssumePortrait(sampledOrientation === null);
-      if (sampledOrientation !== null) setOrientation(sampledOrientation);
+      const isOutdated = Date.now() - lastSampleAtMsRef.current > MAX_SAMPLE_GAP_MS;
+      lastSampleAtMsRef.current = Date.now();
+      setMayAssumePortrait(sampledOrientation === null && !isTablet());
+      if (sampledOrientation !== null || isOutdated) setOrientation(sampledOrientation ?? 0);
     });
     return () => {
       subscription.remove();
       // A photo's aspect ratio shows that the camera lost landscape, but not that it lost 180.
-      setOrientation((lastOrientation) => (lastOrientation === 180 ? 0 : lastOrientation));
+      setOrientation((lastOrientation) =>
+        lastOrientation === 180 || isTablet() ? 0 : lastOrientation,
+      );
     };
   }, [activeFacing]);
 
