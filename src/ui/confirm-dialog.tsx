@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from './button';
+import { DoubleTapGuard } from './double-tap-guard';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { RADIUS, SPACING, usePalette } from './theme';
@@ -49,6 +50,7 @@ export function ConfirmDialog({
           />
         </View>
       </SafeAreaView>
+      <DoubleTapGuard />
     </Overlay>
   );
 }

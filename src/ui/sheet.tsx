@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DiscardDialog } from './discard-dialog';
+import { DoubleTapGuard } from './double-tap-guard';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { Overlay } from './overlay';
@@ -118,6 +119,8 @@ export function Sheet({
         <SheetPanel title={title} onClose={requestClose}>
           {children}
         </SheetPanel>
+        {/* A new title means new content, as when a form replaces a list. */}
+        <DoubleTapGuard key={title} />
       </Overlay>
       {isConfirmingDiscard && (
         <DiscardDialog

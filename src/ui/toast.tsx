@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { SPACING, TRANSITION_DURATION_MS, usePalette, type ColorName } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { useHasElapsed } from './use-has-elapsed';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -25,15 +26,10 @@ interface ToastProps {
 /** Shows from mount until its timeout. The parent positions it; a new `key` shows it again. */
 export function Toast({ tone, message }: ToastProps): ReactNode {
   const palette = usePalette();
-  const [isVisible, setIsVisible] = useState(true);
+  const hasTimedOut = useHasElapsed(TOAST_DURATION_MS);
   useAnnouncement(message);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(false), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isVisible) return null;
+  if (hasTimedOut) return null;
   return (
     <Animated.View
       entering={FadeIn.duration(TRANSITION_DURATION_MS)}

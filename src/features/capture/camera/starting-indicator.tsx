@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/ui/text';
 import { SPACING, usePalette } from '@/ui/theme';
+import { useHasElapsed } from '@/ui/use-has-elapsed';
 
 /** Longer than a normal restart, so that the indicator does not flicker after each photo. */
 const INDICATOR_DELAY_MS = 800;
@@ -11,12 +12,7 @@ const INDICATOR_DELAY_MS = 800;
 export function StartingIndicator(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [isShown, setIsShown] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsShown(true), INDICATOR_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isShown = useHasElapsed(INDICATOR_DELAY_MS);
 
   if (!isShown) return null;
   return (
