@@ -4,6 +4,7 @@ import { getPresets } from '@/store/presets';
 import { TRANSITION_DURATION_MS } from '@/ui/theme';
 import { createSampleSites } from '@dev/sample-sites';
 import { installAndroidBack } from '@test/android-back';
+import { getLiveStamp } from '@test/capture-actions';
 import { launchApp, type LaunchOptions, type TestApp } from '@test/launch-app';
 import { buyPlus } from '@test/purchase-actions';
 import { advanceTime, enterText, pressButton, pressControl } from '@test/user-actions';
@@ -17,10 +18,6 @@ function launchSites(options: LaunchOptions = {}) {
 
 async function readPresets(app: TestApp) {
   return getPresets(await app.readStore());
-}
-
-function getLiveStamp() {
-  return screen.getByTestId('stamp-overlay');
 }
 
 async function chooseMenuAction(siteName: string, action: 'Edit' | 'Delete') {
@@ -107,6 +104,16 @@ describe('after a refund', () => {
     await pressButton('Delete');
 
     expect(screen.getByRole('radio', { name: /^Site B/ })).toBeVisible();
+  });
+
+  it('keeps None on the stamp when a deletion unlocks the formerly active site', async () => {
+    await launchAfterRefund();
+    await chooseMenuAction('Site A', 'Delete');
+
+    await pressButton('Delete');
+    await pressButton('Close');
+
+    expect(getLiveStamp()).toHaveAccessibleName(/^2027/);
   });
 });
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActivePreset } from '@/entitlement/use-tier';
 import { useServices } from '@/services/services';
 import { useAppStore } from '@/store/app-store';
 import { addPreset, deletePreset, updatePreset, type SitePreset } from '@/store/presets';
@@ -25,6 +26,7 @@ export function SitesScreen(): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
   const { clock, haptics, system } = useServices();
+  const activePreset = useActivePreset();
   const { isOpen, closeSheet } = useRouteSheet();
   const [step, setStep] = useState<SitesStep>({ name: 'list' });
   const form = usePresetForm();
@@ -63,6 +65,8 @@ export function SitesScreen(): ReactNode {
   }
 
   function confirmDeletion(id: string): void {
+    // A locked active preset reads as None, and must not return to the stamp if this unlocks it.
+    if (activePreset === null) updateSettings(store, { activePresetId: null });
     deletePreset(store, id);
     showList();
   }
