@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { openApp, pressButton, test, updatePhone } from './fixtures';
+import { scaleText } from './screenshots/scale-text';
 
 async function takePhoto(page: Page, expectedHeading = 'Saved to Photos') {
   await pressButton(page, 'Shutter');
@@ -48,4 +49,14 @@ test('a photo that did not fit is saved from the unsaved list', async ({ page })
     () => globalThis.preview.services.photoLibrary.photos.getState().length,
   );
   expect(libraryPhotoCount).toBe(1);
+});
+
+test('Back to camera stays on a small screen at 200% text size', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, '/?quality=light');
+  await takePhoto(page);
+
+  await scaleText(page, 2);
+
+  await expect(page.getByRole('button', { name: 'Back to camera' })).toBeInViewport({ ratio: 1 });
 });

@@ -11,6 +11,9 @@ import { RADIUS } from '@/ui/theme';
 
 import { useHouseAd } from './house-ads';
 
+/** The banner does not scroll, so it grows at the expense of the screen's content. */
+const MAX_BANNER_FONT_SCALE = 1.2;
+
 export function HouseBanner(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
@@ -22,6 +25,7 @@ export function HouseBanner(): ReactNode {
         isTitleStrong
         description={t('ads.bannerCaption')}
         maxLineCount={2}
+        maxFontScale={MAX_BANNER_FONT_SCALE}
         leading={<Image source={ad.bannerImage} alt="" style={styles.image} />}
         trailing={<Icon name="chevron-right" color="muted" />}
         onPress={() => router.navigate('/plus')}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { Text } from './text';
+import { MAX_FONT_SCALE, Text } from './text';
 import { ROW_HEIGHT, SPACING, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
@@ -13,6 +13,7 @@ export interface ListRowProps extends AccessibilityProps {
   isTitleStrong?: boolean;
   /** Limits the title and the description; by default both wrap. */
   maxLineCount?: number;
+  maxFontScale?: number;
   leading?: ReactNode;
   /** Part of the row's press target, such as a chevron or a badge. */
   trailing?: ReactNode;
@@ -30,6 +31,7 @@ export function ListRow({
   descriptionColor = 'muted',
   isTitleStrong = false,
   maxLineCount,
+  maxFontScale = MAX_FONT_SCALE,
   leading,
   trailing,
   control,
@@ -50,11 +52,17 @@ export function ListRow({
           variant={isTitleStrong ? 'bodyStrong' : 'body'}
           color={titleColor}
           numberOfLines={maxLineCount}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {title}
         </Text>
         {description !== undefined && (
-          <Text variant="caption" color={descriptionColor} numberOfLines={maxLineCount}>
+          <Text
+            variant="caption"
+            color={descriptionColor}
+            numberOfLines={maxLineCount}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {description}
           </Text>
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { MAX_TITLE_FONT_SCALE, Text } from './text';
 import { ROW_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from './theme';
 import { useGoBack } from './use-go-back';
 
@@ -36,7 +36,13 @@ export function ScreenHeader({
       </View>
       <View style={styles.center}>
         {titleIcon}
-        <Text variant="header" role="heading" isCentered style={styles.title}>
+        <Text
+          variant="header"
+          role="heading"
+          isCentered
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>

@@ -6,7 +6,7 @@ import { TYPOGRAPHY, usePalette, type ColorName } from './theme';
 
 export const MAX_FONT_SCALE = 2;
 /** Both systems enlarge their own titles less than body text. */
-const MAX_TITLE_FONT_SCALE = 1.5;
+export const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -23,9 +23,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const palette = usePalette();
+  const isTitle = variant === 'title' || variant === 'sheetTitle';
   return (
     <PaperText
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       style={[
         TYPOGRAPHY[variant],

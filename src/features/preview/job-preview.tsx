@@ -38,7 +38,7 @@ export function JobPreview({ job }: { job: SaveJob }): ReactNode {
   return (
     <Screen background="cameraBackground">
       <PreviewHeader job={job} hasBackButton={failure !== null} />
-      <View style={styles.photoArea}>
+      <View style={[styles.photoArea, failure !== null && styles.photoAreaAboveNotice]}>
         <ZoomablePhoto job={job} />
         <View style={[styles.toasts, isStampAtTop ? styles.bottomEdge : styles.topEdge]}>
           {degradation !== null && (
@@ -67,7 +67,9 @@ export function JobPreview({ job }: { job: SaveJob }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  photoArea: { flex: 1, minHeight: 160 },
+  photoArea: { flex: 1 },
+  // The notice can shrink and scroll. Without it, a minimum would push the buttons off the screen.
+  photoAreaAboveNotice: { minHeight: 160 },
   toasts: {
     position: 'absolute',
     left: SPACING.sm,
