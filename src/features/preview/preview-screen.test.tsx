@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { createHouseAdService } from '@/ads/house-ad-service';
 import { AppError } from '@/core/app-error';
@@ -77,6 +78,22 @@ describe('Preview', () => {
     await advanceTime(FIX_TIMEOUT_MS);
 
     expect(screen.getByText(NO_FIX_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('does not interrupt VoiceOver’s report of a degraded stamp', async () => {
+    await launchApp({ phone: { position: null } });
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+    announce.mockClear();
+
+    await pressButton('Shutter');
+    await advanceTime(FIX_TIMEOUT_MS);
+
+    expect(announce.mock.calls).toEqual(
+      expect.arrayContaining([
+        [NO_FIX_MESSAGE, { queue: true }],
+        ['Saved to Photos', { queue: true }],
+      ]),
+    );
   });
 
   it('reports no degraded stamp while a fix can still arrive', async () => {
