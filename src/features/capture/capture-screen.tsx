@@ -52,8 +52,8 @@ export function CaptureScreen(): ReactNode {
         <Viewfinder cameraRef={cameraRef} size={viewfinderSize} isVisible={isVisible}>
           <UnsavedPhotosButton />
           {errorCode !== null && <ExposureErrorNotice code={errorCode} onDismiss={dismissError} />}
-          {locationNotice.isOpen && <LocationNotice onDismiss={locationNotice.toggleNotice} />}
           <WrongSitePrompt />
+          {locationNotice.isOpen && <LocationNotice onDismiss={locationNotice.toggleNotice} />}
           {toast !== null && <Toast key={toast.jobId} tone={toast.tone} message={toast.message} />}
         </Viewfinder>
         <SiteBar />
