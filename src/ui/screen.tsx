@@ -27,10 +27,22 @@ export function Screen({
   );
 }
 
+interface ScrollContentProps {
+  /** For a screen without a `Footer`: the content scrolls beneath the home bar, and ends above it. */
+  isAtBottomEdge?: boolean;
+  children: ReactNode;
+}
+
 /** The padded, scrolling part of a screen or a sheet. */
-export function ScrollContent({ children }: PropsWithChildren): ReactNode {
+export function ScrollContent({ isAtBottomEdge = false, children }: ScrollContentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const overlap = isAtBottomEdge ? insets.bottom : 0;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={{ marginBottom: -overlap }}
+      contentContainerStyle={[styles.scrollContent, { paddingBottom: SPACING.xs + overlap }]}
+    >
       {children}
     </ScrollView>
   );
@@ -43,7 +55,7 @@ export function Footer({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   footer: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

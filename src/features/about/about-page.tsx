@@ -14,7 +14,7 @@ export function AboutPage({ title, children }: AboutPageProps): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScrollContent>
+      <ScrollContent isAtBottomEdge>
         <View style={styles.content}>{children}</View>
       </ScrollContent>
     </Screen>

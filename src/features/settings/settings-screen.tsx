@@ -32,7 +32,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('settings.title')} />
       <StampSample />
-      <ScrollContent>
+      <ScrollContent isAtBottomEdge={!hasAds}>
         <FormatSection />
         <StyleSection />
         <DateFormatSection />
