@@ -1,5 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
+import {
+  TextInput as NativeTextInput,
+  Platform,
+  StyleSheet,
+  type TextInputProps,
+} from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { MAX_FONT_SCALE } from './text';
@@ -16,6 +21,9 @@ export function TextInput({
       keyboardAppearance={useTheme().dark ? 'dark' : 'light'}
       placeholderTextColor={palette.muted}
       cursorColor={palette.accentText}
+      selectionHandleColor={palette.accentText}
+      // iOS takes its caret from this color. Android paints it unchanged behind the selected text.
+      selectionColor={Platform.OS === 'ios' ? palette.accentText : palette.selection}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, { color: palette.text }, style]}
       {...inputProps}

@@ -15,6 +15,7 @@ const LIGHT_PALETTE = {
   onAccent: '#15171A',
   accentText: '#7A5A00',
   accentTint: '#FFF3CC',
+  selection: 'rgba(255, 198, 26, 0.35)',
   success: '#157F46',
   error: '#C62F26',
   switchTrack: '#8B9098',
