@@ -17,7 +17,7 @@ function formatGps(location: LocationResult, t: TFunction): string {
   const position = getPosition(location);
   if (position === null) return t('preview.noGps');
   if (position.accuracyM === null) return 'GPS';
-  return t('preview.gpsAccuracy', { accuracyM: Math.ceil(position.accuracyM) });
+  return t('location.fix.label', { accuracyM: Math.ceil(position.accuracyM) });
 }
 
 /** Describes the file that Preview shows, such as `3024 × 4032 · 3.8 MB · GPS ±5 m`. */

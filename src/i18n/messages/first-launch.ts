@@ -29,7 +29,7 @@ export const firstLaunchMessages = defineMessages({
     deniedBody: '撮影するには、端末の「設定」でこのアプリのカメラをオンにしてください。',
     askAgain: 'もう一度確認する',
     locationTitle: '写真に住所を入れる',
-    locationBody: '位置情報はカメラを開いている間だけ使います。許可しなくても、日時は入ります。',
+    locationBody: '位置情報はカメラの起動中だけ使います。許可しなくても日時は入ります。',
     addressDetail: '住所の詳しさ',
     cityTitle: '市区町村まで',
     cityBody: '端末内で検索。圏外でも使えます。',

@@ -69,7 +69,7 @@ export const locationMessages = defineMessages({
     approximate: {
       label: 'おおよその位置',
       title: '正確な位置情報がオフです',
-      body: 'おおよその位置では住所を誤るおそれがあるため、スタンプしません。',
+      body: 'おおよその位置では住所を誤るおそれがあるため、現在地は入れません。',
     },
     servicesOff: {
       label: '位置情報オフ',

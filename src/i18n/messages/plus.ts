@@ -37,7 +37,7 @@ export const plusMessages = defineMessages({
   },
   ja: {
     title: '<accent>Plus</accent>にアップグレード',
-    subtitle: '買い切りです。月額料金はありません。',
+    subtitle: '買い切り・月額料金なし',
     benefits: {
       noAds: { title: '広告なし・透かしなし', body: 'そのまま提出できる写真に' },
       sites: { title: '現場をいくつでも登録', body: 'ワンタップで切り替え' },
