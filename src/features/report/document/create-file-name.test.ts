@@ -5,6 +5,8 @@ import { createFileName } from './create-file-name';
 it.each([
   ['Riverside Tower B 2027/01/08', 'Riverside Tower B 2027-01-08.pdf'],
   ['丸の内ビル（B棟）　配筋検査', '丸の内ビル（B棟） 配筋検査.pdf'],
+  ['【日報】「A棟」１／８〜１／９', '【日報】「A棟」１-８〜１-９.pdf'],
+  ['深圳湾1号·B座《验收》：1～3层', '深圳湾1号·B座《验收》-1～3层.pdf'],
   ['Lot #4 [50%] "done?" 🚧', 'Lot 4 50 done.pdf'],
   ['<b>A&B</b> "1"', 'b A&B -b 1.pdf'],
   ['../../log.', 'log.pdf'],

@@ -3,9 +3,10 @@ import { encodeUtf8 } from '@/photo/container/bytes';
 /** File systems allow 255 bytes. The rest is for the suffixes that this app and a receiver add. */
 const MAX_BASE_NAME_BYTE_COUNT = 230;
 
-const SEPARATORS = /[/\\:|]/g;
+const SEPARATORS = /[/\\:|／＼：｜]/g;
 /** Also covers what breaks a file URI, or a name on Windows, where many reports are opened. */
-const UNSAFE_RUNS = /(?:[^\p{Letter}\p{Mark}\p{Number}&'’()+,._~・、（）–-]|\ufe0f)+/gu;
+const UNSAFE_RUNS =
+  /(?:[^\p{Letter}\p{Mark}\p{Number}&'’()+,._~–·・、，〜～（）「」『』【】《》－-]|\ufe0f)+/gu;
 /** A leading dot hides a file. */
 const UNSAFE_EDGES = /^[ .-]+|[ .-]+$/g;
 const WINDOWS_DEVICE_NAME = /^(?:con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
