@@ -11,7 +11,7 @@ function createEntry(
   siteName: string | null = null,
 ): DraftEntry {
   const info = { takenAt, stampRecord: createStampRecord({ siteName }) };
-  return { imageUri: name, fingerprint: name, caption: null, info };
+  return { imageUri: name, fingerprint: name, sequenceNumber: 1, caption: null, info };
 }
 
 const MORNING = createEntry('morning', createTime('2027-01-08T08:00:00'), 'North Depot');

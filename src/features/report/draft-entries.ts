@@ -10,6 +10,8 @@ type TimeZone = Pick<Clock, 'getUtcOffsetMinutes'>;
 export interface DraftEntry extends ReportEntry {
   /** Equal for two picks of the same photo. */
   fingerprint: string;
+  /** Ascends in picking order. It orders the photos with equal or missing times. */
+  sequenceNumber: number;
 }
 
 /** A time without an offset is read in the phone's time zone. A missing time sorts last. */
@@ -22,8 +24,11 @@ function getSortKeyMs(takenAt: PhotoTime | null, timeZone: TimeZone): number {
 
 export function sortOldestFirst(entries: DraftEntry[], timeZone: TimeZone): DraftEntry[] {
   return entries
-    .map((entry, index) => ({ entry, index, keyMs: getSortKeyMs(entry.info.takenAt, timeZone) }))
-    .sort((first, second) => first.keyMs - second.keyMs || first.index - second.index)
+    .map((entry) => ({ entry, keyMs: getSortKeyMs(entry.info.takenAt, timeZone) }))
+    .sort(
+      (first, second) =>
+        first.keyMs - second.keyMs || first.entry.sequenceNumber - second.entry.sequenceNumber,
+    )
     .map(({ entry }) => entry);
 }
 

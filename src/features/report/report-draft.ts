@@ -44,10 +44,12 @@ export function createReportDraft(services: ImportServices & Pick<Services, 'clo
   const entries = createStore<DraftEntry[]>(() => []);
   const importState = createStore<ImportState>(() => ({ status: 'idle' }));
   let currentImport = { controller: new AbortController(), isDiscarded: false };
+  let sequenceNumber = 0;
 
   function createEntry({ fileName, info, thumbnail }: ImportedPhoto): DraftEntry {
     const fingerprint = JSON.stringify([fileName, info, files.getByteCount(thumbnail.uri)]);
-    return { imageUri: thumbnail.uri, info, caption: null, fingerprint };
+    sequenceNumber += 1;
+    return { imageUri: thumbnail.uri, info, caption: null, fingerprint, sequenceNumber };
   }
 
   /** Deletes the image of each current or picked entry that `nextEntries` does not hold. */

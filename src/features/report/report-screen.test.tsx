@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { AppError } from '@/core/app-error';
 import { installAndroidBack } from '@test/android-back';
 import { launchApp } from '@test/launch-app';
-import { createPickerFiles, createTruncatedFile } from '@test/picker-files';
+import { createPickerFiles, createTruncatedFile, createUndatedFile } from '@test/picker-files';
 import {
   enterCaption,
   getSharedReports,
@@ -195,6 +195,16 @@ it.each([
   const app = await launchReport(2);
   await editReport();
   await pickReportPhotos(app, await createPickerFiles(3));
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('asks before closing with an edited order of undated photos', async () => {
+  const file = await createUndatedFile();
+  await pickReportPhotos(await launchReport(0), [file, { ...file, fileName: 'other.jpg' }]);
+  await selectPhotoAction(1, 'Move down');
 
   await pressButton('Close');
 
