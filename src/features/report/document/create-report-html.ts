@@ -55,7 +55,8 @@ function createEntryHtml(
 ): string {
   const fields = getEntryFields(info, report, t);
   const label = getOriginLabel(info, t);
-  const text = { heading: `${entryNumber} ${caption ?? ''}`, fields, label };
+  // In the estimate, the parentheses take the width of the number's padding and border.
+  const text = { heading: `(${entryNumber}) ${caption ?? ''}`, fields, label };
   const fontSizePt = findFontSizePt(layout.textSizePt, layout.maxFontSizePt, (widthEm) =>
     estimateTextHeightEm(text, widthEm),
   );

@@ -11,6 +11,17 @@ export const CAPTION_SIZE_EM = 1.15;
 export const FIELD_NAME_WIDTH_EM = 4.8;
 export const ROW_PADDING_EM = 0.35;
 
+/** Without its border, the number would read as part of a caption that starts with a digit. */
+const ENTRY_NUMBER_RULE = `
+  h2 span {
+    display: inline-block;
+    margin-right: 0.2em;
+    padding: 0 0.3em;
+    border: 0.75pt solid;
+    border-radius: 0.25em;
+    line-height: 1.05;
+  }`;
+
 const TEXT_BELOW_PHOTO_RULES = `
   article { flex-direction: column; }
   .photo { margin: 0 0 3pt; }
@@ -68,7 +79,7 @@ export function createStyleSheet(layout: PageLayout): string {
   img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
   .text { flex: none; width: ${textSizePt.width}pt; }
   h2 { font-size: ${CAPTION_SIZE_EM}em; padding-bottom: ${ROW_PADDING_EM}em; }
-  h2 span { display: inline-block; margin-right: 0.3em; }
+  ${ENTRY_NUMBER_RULE}
   dl div, .labels { padding: ${ROW_PADDING_EM}em 0; }
   dl div { display: flex; border-bottom: 0.75pt solid #e3e3df; }
   dt { flex: none; width: ${FIELD_NAME_WIDTH_EM}em; }
