@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PhotoFailure } from '@/photo/import/import-photos';
 import { FailureSheet } from '@/ui/failure-sheet';
+import { SPACING } from '@/ui/theme';
 import { Toast } from '@/ui/toast';
 
 interface ImportResultProps {
@@ -21,7 +23,9 @@ export function ImportResult({
   return (
     <>
       {duplicateCount > 0 && (
-        <Toast tone="info" message={t('report.duplicates', { count: duplicateCount })} />
+        <View style={styles.toast}>
+          <Toast tone="info" message={t('report.duplicates', { count: duplicateCount })} />
+        </View>
       )}
       {failures.length > 0 && (
         <FailureSheet
@@ -33,3 +37,7 @@ export function ImportResult({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  toast: { paddingHorizontal: SPACING.lg },
+});

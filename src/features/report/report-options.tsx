@@ -34,7 +34,9 @@ export function ReportOptions({ control }: Pick<ReportForm, 'control'>): ReactNo
         name="title"
         label={t('report.titleField')}
         maxCodePointCount={REPORT_TEXT_LIMITS.title}
+        multiline
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
       />
       <LineField
         control={control}
