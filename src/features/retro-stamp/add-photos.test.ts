@@ -98,6 +98,17 @@ describe('picking a photo again', () => {
     expect(app.getState().photos).toMatchObject([{ info: { position: PHOTO_POSITION } }]);
   });
 
+  it('replaces a copy that the OS removed from the cache', async () => {
+    const file = await createPickerFile({ position: PHOTO_POSITION });
+    await app.pickFiles([file]);
+    app.services.files.deleteFile(app.getState().photos[0]?.uri ?? '');
+
+    await app.pickFiles([file]);
+    await app.batch.savePhotos();
+
+    expect(await app.readSavedPhotos()).toHaveLength(1);
+  });
+
   it('is not confused with another photo from the same second', async () => {
     const otherFile = await createPickerFile({
       draw: (canvas) => canvas.clear(Float32Array.of(0, 0, 0, 1)),

@@ -53,10 +53,11 @@ export async function mergePhoto(
 ): Promise<BatchPhoto[]> {
   const duplicate = await findDuplicate(files, photos, newPhoto);
   if (duplicate === null && photos.length < MAX_BATCH_PHOTO_COUNT) return [...photos, newPhoto];
-  if (duplicate === null || hasPosition(duplicate)) {
+  if (duplicate === null || (hasPosition(duplicate) && !hasPosition(newPhoto))) {
     deleteImportedPhotos(files, [newPhoto]);
     return photos;
   }
+  // The newer copy is kept, because the OS may have removed the older one from the cache.
   deleteImportedPhotos(files, [duplicate]);
   const replacement = { ...newPhoto, photoNumber: duplicate.photoNumber, edits: duplicate.edits };
   return photos.map((photo) => (photo === duplicate ? replacement : photo));
