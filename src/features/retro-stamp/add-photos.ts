@@ -39,6 +39,7 @@ async function loadPhotos(
     photos,
     loadFailures: [...loadFailures, ...result.failures],
     newLoadFailures: result.failures,
+    isPickerLimitReached: result.isPickerLimitReached,
     selectedPhotoNumber: firstNewPhoto?.photoNumber ?? selectedPhotoNumber,
   }));
 }

@@ -35,6 +35,8 @@ export interface BatchState {
   /** The part of `loadFailures` that the user has not acknowledged. */
   newLoadFailures: PhotoFailure[];
   pickerErrorCode: AppErrorCode | null;
+  /** Describes the latest pick. */
+  isPickerLimitReached: boolean;
 }
 
 export const INITIAL_BATCH_STATE: BatchState = {
@@ -46,6 +48,7 @@ export const INITIAL_BATCH_STATE: BatchState = {
   loadFailures: [],
   newLoadFailures: [],
   pickerErrorCode: null,
+  isPickerLimitReached: false,
 };
 
 export interface BatchDependencies {

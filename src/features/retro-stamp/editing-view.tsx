@@ -33,6 +33,7 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { photos, pickerErrorCode } = state;
   const isPicking = state.activity.status === 'picking';
+  const isLimitReached = state.isPickerLimitReached || photos.length >= MAX_BATCH_PHOTO_COUNT;
 
   function editField(field: EditableField): void {
     // The picker may still be downloading, and the progress that follows would close the editor.
@@ -81,7 +82,7 @@ export function EditingView({ batch, state, photo }: EditingViewProps): ReactNod
         />
         <View style={styles.cards}>
           {pickerErrorCode !== null && <ErrorNotice code={pickerErrorCode} />}
-          {photos.length >= MAX_BATCH_PHOTO_COUNT && (
+          {isLimitReached && (
             <Notice
               icon="information-outline"
               title={t('retroStamp.limit', { maxCount: MAX_BATCH_PHOTO_COUNT })}

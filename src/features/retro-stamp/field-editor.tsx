@@ -29,6 +29,7 @@ export function FieldEditor({
 }: FieldEditorProps): ReactNode {
   const { t } = useTranslation();
   const printedAddress = getPrintedAddress(photo, batch.settings).text;
+  const isDateOnly = batch.settings.stampOptions.format === 'date';
 
   function submitEdits(changes: Partial<PhotoEdits>, isAppliedToAll = false): void {
     batch.editPhotos(isAppliedToAll ? 'all' : photo.photoNumber, changes);
@@ -64,7 +65,7 @@ export function FieldEditor({
         <LineSheet
           title={t('retroStamp.address')}
           label={t('retroStamp.addressLabel')}
-          helperText={t('retroStamp.addressHint')}
+          helperText={isDateOnly ? undefined : t('retroStamp.addressHint')}
           initialLine={printedAddress}
           maxCodePointCount={TEXT_LIMITS.address}
           photoCount={photoCount}

@@ -15,7 +15,7 @@ import { ApplyToAllSwitch } from './apply-to-all-switch';
 interface LineSheetProps {
   title: string;
   label: string;
-  helperText: string;
+  helperText?: string;
   initialLine: string | null;
   maxCodePointCount: number;
   photoCount: number;

@@ -145,6 +145,26 @@ describe('editing', () => {
     expect(screen.getByText('100 photos is the limit')).toBeOnTheScreen();
     expect(screen.getAllByRole('radio').length).toBeLessThan(20);
   });
+
+  it('states the limit if it cut the selection, although fewer photos were added', async () => {
+    const emptyFiles = Array.from({ length: 100 }, () => ({
+      fileName: 'empty.jpg',
+      bytes: new Uint8Array(),
+    }));
+    await openRetroStamp([await createPickerFile(), ...emptyFiles]);
+
+    await pressButton('Continue');
+
+    expect(screen.getByText('100 photos is the limit')).toBeOnTheScreen();
+  });
+
+  it('promises no fallback address with the date-only format', async () => {
+    await openRetroStamp([await createPickerFile()], { settings: { format: 'date' } });
+
+    await pressButton(/Type an address/);
+
+    expect(screen.queryByText(/Leave it empty/)).toBeNull();
+  });
 });
 
 describe('saving', () => {

@@ -49,6 +49,8 @@ export interface ImportResult {
   /** The caller owns their files and removes them with `deleteImportedPhotos`. */
   photos: ImportedPhoto[];
   failures: PhotoFailure[];
+  /** True if the picker returned as many files as it may, so it may have dropped others. */
+  isPickerLimitReached: boolean;
 }
 
 /** A file that cannot be deleted is left to the cleanup at the next launch. */
@@ -72,12 +74,13 @@ export async function importPhotos(
   options: ImportOptions,
 ): Promise<ImportResult> {
   const { firstPhotoNumber = 1, thumbnailOptions = DEFAULT_THUMBNAIL_OPTIONS } = options;
-  const result: ImportResult = { photos: [], failures: [] };
+  const result: ImportResult = { photos: [], failures: [], isPickerLimitReached: false };
   const maxCount = MAX_BATCH_PHOTO_COUNT - options.existingCount;
   // The system picker reads a limit of 0 as unlimited.
   if (maxCount <= 0) return result;
 
   const pickedPhotos = await services.photoPicker.pickPhotos(options.source, maxCount);
+  result.isPickerLimitReached = pickedPhotos.length >= maxCount;
   for (const [index, { uri, fileName }] of pickedPhotos.entries()) {
     if (options.signal.aborted) {
       deleteTemporaryFile(services.files, uri);
