@@ -15,7 +15,10 @@ interface PhotoToolbarProps {
   onRemove: () => void;
 }
 
-/** Lies over the preview, on the edge opposite the stamp. Needs the dark theme. */
+/**
+ * Lies over the preview, on the edge opposite the stamp. Needs the dark theme. Its backgrounds are
+ * opaque, because they span both the photo and the black bars beside it.
+ */
 export function PhotoToolbar({ photo, stampPosition, onRemove }: PhotoToolbarProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -23,14 +26,14 @@ export function PhotoToolbar({ photo, stampPosition, onRemove }: PhotoToolbarPro
   const isStampAtTop = stampPosition.startsWith('t');
   return (
     <View style={[styles.toolbar, isStampAtTop ? styles.atBottom : styles.atTop]}>
-      <View style={[styles.chip, { backgroundColor: palette.scrim }]}>
+      <View style={[styles.chip, { backgroundColor: palette.raised }]}>
         <Text variant="captionStrong" numberOfLines={1}>
           {t('batch.photoName', { photoNumber, fileName })}
         </Text>
       </View>
       <IconButton
         icon="image-remove-outline"
-        background="scrim"
+        background="raised"
         label={t('retroStamp.removePhoto')}
         onPress={onRemove}
       />
