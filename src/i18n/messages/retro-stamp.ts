@@ -102,7 +102,7 @@ export const retroStampMessages = defineMessages({
   },
   ja: {
     title: '写真にスタンプ',
-    emptyTitle: '撮影済みの写真にスタンプ',
+    emptyTitle: '過去の写真にスタンプ',
     emptyBody:
       '一度に{{maxCount}}枚まで。撮影日時と場所を入れて、新しい写真として保存します。元の写真は変更されません。',
     choosePhotos: '写真を選ぶ',
@@ -143,11 +143,11 @@ export const retroStampMessages = defineMessages({
     },
     dateErrors: {
       year: '{{minYear}}年以降の西暦4桁',
-      month: '1〜12を入力',
-      day: '1〜31を入力',
-      hour: '0〜23を入力',
-      minute: '0〜59を入力',
-      second: '0〜59を入力',
+      month: '1〜12のみ',
+      day: '1〜31のみ',
+      hour: '0〜23のみ',
+      minute: '0〜59のみ',
+      second: '0〜59のみ',
       dayNotInMonth: 'その月にはない日です',
       future: '未来の日時です',
     },
@@ -239,11 +239,11 @@ export const retroStampMessages = defineMessages({
     },
     dateErrors: {
       year: '4 位数，不早于 {{minYear}}',
-      month: '请输入 1–12',
-      day: '请输入 1–31',
-      hour: '请输入 0–23',
-      minute: '请输入 0–59',
-      second: '请输入 0–59',
+      month: '应为 1–12',
+      day: '应为 1–31',
+      hour: '应为 0–23',
+      minute: '应为 0–59',
+      second: '应为 0–59',
       dayNotInMonth: '该月没有这一天',
       future: '不能晚于现在',
     },
@@ -293,7 +293,7 @@ export const retroStampMessages = defineMessages({
   },
   ko: {
     title: '사진에 스탬프 찍기',
-    emptyTitle: '이미 찍은 사진에 스탬프를',
+    emptyTitle: '기존 사진에 스탬프 찍기',
     emptyBody:
       '한 번에 {{maxCount}}장까지 고를 수 있습니다. 촬영 일시와 장소를 넣어 새 사진으로 저장하며, 원본은 바뀌지 않습니다.',
     choosePhotos: '사진 선택',
@@ -344,7 +344,7 @@ export const retroStampMessages = defineMessages({
     },
     dateHint:
       '촬영지의 시각을 24시간제로 입력하세요. 날짜를 수정한 사실이 새 사진의 정보에 기록됩니다.',
-    restoreDate: '사진의 원래 날짜로',
+    restoreDate: '사진의 원래 날짜로 되돌리기',
     site: '현장',
     noSites: '아직 현장이 없습니다. 카메라 화면에서 추가하세요.',
     address: '주소',
