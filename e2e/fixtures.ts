@@ -1,9 +1,12 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 import type { FakePhoneState } from '@dev/fake-phone';
 
 /** The first page load waits for Metro to bundle the app. */
 const BUNDLING_TIMEOUT_MS = 400_000;
+
+const DOUBLE_TAP_INTERVAL_MS = 250;
+const CLOCK_MARGIN_MS = 10_000;
 
 /** Chromium logs this about its own compositing when it runs WebGL without a GPU. */
 const SOFTWARE_WEBGL_MESSAGE = /GL Driver Message .*GPU stall due to ReadPixels/;
@@ -39,6 +42,23 @@ export async function openApp(page: Page, url = '/') {
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('main').getByRole('button', { name }).click();
+}
+
+/**
+ * Taps again once the first tap has shown `nextView`. Needs `page.clock.install()`: the clock is
+ * paused, so that the interval does not depend on the machine's speed.
+ */
+export async function doubleTapButton(page: Page, name: string, nextView: Locator) {
+  await page.getByRole('button', { name }).hover();
+  await page.clock.pauseAt(Date.now() + CLOCK_MARGIN_MS);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
+  await nextView.waitFor();
+  await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(CLOCK_MARGIN_MS);
 }
 
 export async function updatePhone(page: Page, changes: Partial<FakePhoneState>) {

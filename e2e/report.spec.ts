@@ -6,7 +6,7 @@ import { REPORT_TEXT_LIMITS } from '@/features/report/document/report';
 import { createI18n } from '@/i18n/create-i18n';
 import { createNoiseJpeg, createPrintFixture, getEmbeddedJpegs } from '@test/report-fixtures';
 
-import { openApp, test } from './fixtures';
+import { doubleTapButton, openApp, test } from './fixtures';
 import {
   createStampedPhotos,
   enterCaptions,
@@ -112,6 +112,20 @@ test('prints the report that the screen shares', async ({ page, context }) => {
   expect(countPages(pdf)).toBe(2);
   await expect(printPage.locator('h2')).toHaveText(['1 Street', '2 <b>A&B</b> "1"', '3 Skyline']);
   await expect(printPage.getByText('Site office')).toHaveCount(2);
+});
+
+test('a double tap on Share PDF does not press Cancel', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page, REPORT_URL);
+  await pickPhotos(page, 'Choose photos', await createStampedPhotos(1, {}));
+  await page.evaluate(() => {
+    globalThis.preview.services.pdfPrinter.printToPdf = () => new Promise(() => undefined);
+  });
+  const progressBar = page.getByRole('progressbar', { name: 'Creating the PDF…' });
+
+  await doubleTapButton(page, 'Share PDF', progressBar);
+
+  expect(await progressBar.isVisible()).toBe(true);
 });
 
 for (const { name, language, phrase } of TEXT_SAMPLES) {

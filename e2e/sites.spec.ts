@@ -1,9 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openApp, pressButton, test } from './fixtures';
-
-const DOUBLE_TAP_INTERVAL_MS = 250;
-const CLOCK_MARGIN_MS = 10_000;
+import { doubleTapButton, openApp, pressButton, test } from './fixtures';
 
 async function openSiteForm(page: Page) {
   await openApp(page, '/sites?siteCount=0');
@@ -30,20 +27,6 @@ async function swipeSheetDown(page: Page, title: string) {
   await page.mouse.down();
   await page.mouse.move(x + 100, y + 200, { steps: 10 });
   await page.mouse.up();
-}
-
-/** The page's clock is paused, so that the interval does not depend on the machine's speed. */
-async function doubleTapButton(page: Page, name: string) {
-  await page.getByRole('button', { name }).hover();
-  await page.clock.pauseAt(Date.now() + CLOCK_MARGIN_MS);
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
-  await page.getByRole('heading', { name: 'Sites' }).waitFor();
-  await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.clock.runFor(CLOCK_MARGIN_MS);
 }
 
 test('accepts a composition whose reading exceeds the limit until it is converted', async ({
@@ -94,7 +77,11 @@ test('a double tap on the site button does not select the row beneath it', async
   await page.clock.install();
   await openApp(page, '/?store=owned&siteCount=6');
 
-  await doubleTapButton(page, 'Site: Riverside Tower B');
+  await doubleTapButton(
+    page,
+    'Site: Riverside Tower B',
+    page.getByRole('heading', { name: 'Sites' }),
+  );
 
   await expect(page.getByTestId('stamp-overlay')).toHaveAttribute('aria-label', /^Riverside/);
 });
@@ -105,7 +92,7 @@ test('a double tap on Save site does not press Add site', async ({ page }) => {
   await pressButton(page, /^Edit or delete/);
   await pressButton(page, /^Edit$/);
 
-  await doubleTapButton(page, 'Save site');
+  await doubleTapButton(page, 'Save site', page.getByRole('heading', { name: 'Sites' }));
 
   await expect(page).toHaveURL('/sites');
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
+import { DoubleTapGuard } from './double-tap-guard';
 import { ProgressBar } from './progress-bar';
 import { Footer } from './screen';
 import { Text } from './text';
@@ -47,6 +48,7 @@ export function ProgressFooter({
         onPress={onCancel}
         style={styles.button}
       />
+      <DoubleTapGuard />
     </Footer>
   );
 }
