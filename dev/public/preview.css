@@ -36,6 +36,10 @@ body {
 .phone:lang(ko) {
   word-break: keep-all;
 }
+/* On a phone, a multiline input is as tall as its text. */
+.phone textarea {
+  field-sizing: content;
+}
 .panel {
   display: none;
 }
