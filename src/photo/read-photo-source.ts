@@ -7,6 +7,7 @@ import { type CameraTags, readCameraTags, readExifOrientation } from './metadata
 import { readExifTags } from './metadata/photo-tags';
 import { resetHeifOrientation } from './metadata/reset-heif-orientation';
 import { EXIF_ORIENTATION_NORMAL } from './photo-geometry';
+import { getFileName } from './queue/job-files';
 
 /** Nearly lossless, because the result is encoded again. */
 const CONVERSION_JPEG_QUALITY = 98;
@@ -55,7 +56,7 @@ export async function readPhotoSource(
   }
 
   // Only some apply one that is in EXIF alone. Without it, each delivers the stored pixels.
-  const copyUri = services.files.getUri('temporary', `${uri.split('/').at(-1) ?? ''}.unrotated`);
+  const copyUri = services.files.getUri('temporary', `${getFileName(uri)}.unrotated`);
   try {
     await services.files.writeBytes(copyUri, resetHeifOrientation(container.metadataBytes));
     const converted = await convertWithSystemDecoder(services, copyUri, maxConvertedEdgePx);

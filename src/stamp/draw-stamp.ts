@@ -5,7 +5,12 @@ import type { Size } from '@/core/geometry';
 import { getStampLines, type Stamp } from './create-stamp';
 import { createPaint, EM, layOutText } from './outlined-text';
 import type { StampGraphics } from './stamp-graphics';
-import type { StampColor, StampPosition, StampSize } from './stamp-options';
+import {
+  isTopPosition,
+  type StampColor,
+  type StampPosition,
+  type StampSize,
+} from './stamp-options';
 
 // Fractions of the image's short edge.
 const TEXT_HEIGHT_RATIOS: Record<StampSize, number> = { s: 0.022, m: 0.03, l: 0.04 };
@@ -52,7 +57,7 @@ interface DrawTarget {
 function alignToCorner(target: DrawTarget, corner: StampPosition, size: Size, scale: number): void {
   const { canvas, area } = target;
   const isLeft = corner === 'tl' || corner === 'bl';
-  const isTop = corner === 'tl' || corner === 'tr';
+  const isTop = isTopPosition(corner);
   canvas.translate(
     area.x + (isLeft ? 0 : area.width - size.width * scale),
     area.y + (isTop ? 0 : area.height - size.height * scale),

@@ -36,3 +36,7 @@ export const stampOptionsSchema = z.object({
 
 /** Everything that determines a stamp, except the time and the location. */
 export type StampOptions = z.infer<typeof stampOptionsSchema>;
+
+export function isTopPosition(position: StampPosition | undefined): boolean {
+  return position === 'tl' || position === 'tr';
+}

@@ -237,27 +237,41 @@ describe('on iOS only', () => {
   });
 });
 
-describe('on iOS 16, whose camera returns to portrait without an event', () => {
-  beforeEach(() => setPlatform('ios', '16.7.10'));
+// The iOS 16 camera returns to portrait without an event, and the Android camera sends none.
+describe('accelerometer', () => {
+  it.each([
+    ['android', 35, 0.6, 0.8, 0],
+    ['android', 35, 0.8, 0.6, 90],
+    ['android', 35, 0, -1, 180],
+    ['android', 35, -1, 0, 270],
+    ['ios', '16.7.10', 0, -0.75, 0],
+    ['ios', '16.7.10', -0.75, 0, 90],
+    ['ios', '16.7.10', 0, 0.75, 180],
+    ['ios', '16.7.10', 0.75, 0, 270],
+  ] as const)(
+    'rotation lock on %s %s: reports gravity x=%d y=%d as %i',
+    (os, version, x, y, expected) => {
+      setPlatform(os, version);
+      const camera = renderReadyCamera();
+      emitGravity(-x, -y, 0);
+      emitGravity(x, y, 0);
+      expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
+    },
+  );
 
   it.each([
-    [0, -0.75, 0],
-    [-0.75, 0, 90],
-    [0, 0.75, 180],
-    [0.75, 0, 270],
-  ])('reports gravity x=%d y=%d as %i', (x, y, expected) => {
-    const camera = renderReadyCamera();
-    emitGravity(-x, -y, 0);
-    emitGravity(x, y, 0);
-    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
-  });
-
-  it('phone pointed at the floor: stays landscape', () => {
-    const camera = renderReadyCamera();
-    emitGravity(-1, 0, 0);
-    emitGravity(0, -0.7, -0.71);
-    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(90);
-  });
+    { os: 'android', version: 35, landscapeX: 1, flat: { x: 0.05, y: 0.08, z: -0.99 } },
+    { os: 'ios', version: '16.7.10', landscapeX: -1, flat: { x: 0, y: -0.7, z: -0.71 } },
+  ] as const)(
+    'phone pointed at the floor on $os $version: stays landscape',
+    ({ os, version, landscapeX, flat }) => {
+      setPlatform(os, version);
+      const camera = renderReadyCamera();
+      emitGravity(landscapeX, 0, 0);
+      emitGravity(flat.x, flat.y, flat.z);
+      expect(camera.onOrientationChange).toHaveBeenLastCalledWith(90);
+    },
+  );
 });
 
 describe.each([
@@ -302,25 +316,6 @@ describe('on Android only', () => {
   it('withholds the screen flash until the front camera is open', () => {
     renderReadyCamera({ flashMode: 'on' }).setProps({ facing: 'front' });
     expect(getNativeProps().flash).toBe('off');
-  });
-
-  it.each([
-    [0.6, 0.8, 0],
-    [0.8, 0.6, 90],
-    [0, -1, 180],
-    [-1, 0, 270],
-  ])('rotation lock: reports gravity x=%d y=%d as %i', (x, y, expected) => {
-    const camera = renderReadyCamera();
-    emitGravity(-x, -y, 0);
-    emitGravity(x, y, 0);
-    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(expected);
-  });
-
-  it('phone pointed at the floor: stays landscape', () => {
-    const camera = renderReadyCamera();
-    emitGravity(1, 0, 0);
-    emitGravity(0.05, 0.08, -0.99);
-    expect(camera.onOrientationChange).toHaveBeenLastCalledWith(90);
   });
 
   it.each([

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/ads/ad-banner';
 import { isUnsavedJob, type SaveJob, type UnsavedJob } from '@/photo/queue/save-job';
 import { getStampDegradation } from '@/photo/stamp-degradation';
+import { isTopPosition } from '@/stamp/stamp-options';
 import { Footer, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme';
@@ -32,8 +33,7 @@ export function JobPreview({ job }: { job: SaveJob }): ReactNode {
   const { details, output } = job;
   // A late fix can complete the details until the output exists.
   const degradation = details !== null && output?.isStamped ? getStampDegradation(details) : null;
-  const stampPosition = details?.stampOptions.position;
-  const isStampAtTop = stampPosition === 'tl' || stampPosition === 'tr';
+  const isStampAtTop = isTopPosition(details?.stampOptions.position);
 
   return (
     <Screen background="cameraBackground">

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { StampPosition } from '@/stamp/stamp-options';
+import { isTopPosition, type StampPosition } from '@/stamp/stamp-options';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACING, usePalette } from '@/ui/theme';
@@ -23,7 +23,7 @@ export function PhotoToolbar({ photo, stampPosition, onRemove }: PhotoToolbarPro
   const { t } = useTranslation();
   const palette = usePalette();
   const { photoNumber, fileName } = photo;
-  const isStampAtTop = stampPosition.startsWith('t');
+  const isStampAtTop = isTopPosition(stampPosition);
   return (
     <View style={[styles.toolbar, isStampAtTop ? styles.atBottom : styles.atTop]}>
       <View style={[styles.chip, { backgroundColor: palette.raised }]}>

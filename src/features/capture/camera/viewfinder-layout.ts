@@ -1,5 +1,5 @@
 import type { DeviceOrientation, Size } from '@/core/geometry';
-import type { StampPosition } from '@/stamp/stamp-options';
+import { isTopPosition, type StampPosition } from '@/stamp/stamp-options';
 
 const CLOCKWISE_CORNERS: StampPosition[] = ['tl', 'tr', 'br', 'bl'];
 
@@ -16,5 +16,5 @@ export function getNoticeEdge(
 ): 'top' | 'bottom' {
   const cornerIndex = CLOCKWISE_CORNERS.indexOf(stampPosition) + orientation / 90;
   const screenCorner = CLOCKWISE_CORNERS[cornerIndex % CLOCKWISE_CORNERS.length];
-  return screenCorner === 'tl' || screenCorner === 'tr' ? 'bottom' : 'top';
+  return isTopPosition(screenCorner) ? 'bottom' : 'top';
 }
