@@ -47,7 +47,7 @@ export interface JpegFixtureOptions {
   /** The stored size, before `exifOrientation` applies. */
   size?: Size;
   exifOrientation?: number;
-  /** Written to EXIF instead of `exifOrientation`, as by a camera that misjudges its rotation. */
+  /** Written to EXIF instead of `exifOrientation`, to simulate a camera that writes an incorrect tag. */
   taggedOrientation?: number;
   /** Written as given, such as `2026:01:08 16:42:07`. */
   dateTimeOriginal?: string;

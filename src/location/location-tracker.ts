@@ -11,7 +11,7 @@ import { startPositionWatch } from './position-watch';
 const SEARCH_TIMEOUT_MS = 15_000;
 /** Android's quick settings switch location services without the app leaving the foreground. */
 const ACCESS_POLL_INTERVAL_MS = 5000;
-/** About the time of a walk to the next lot. */
+/** At walking speed, a longer gap can change the street address. */
 const MAX_WATCH_GAP_MS = 10_000;
 
 export interface TrackerState {

@@ -7,11 +7,11 @@ import type { DeviceOrientation } from '@/core/geometry';
 import type { CameraFacing } from '@/services/camera';
 
 const SAMPLE_INTERVAL_MS = 50;
-/** Covers a look at Preview. After a longer stop, the last orientation may be outdated. */
+/** Exceeds a typical stop for Preview. After a longer gap, the last orientation expires. */
 const MAX_SAMPLE_GAP_MS = 30_000;
 const MIN_TABLET_EDGE_DP = 600;
 const IOS_THRESHOLD_G = 0.75;
-const FIRST_IOS_VERSION_WITH_EVENTS = 17;
+const MIN_RELIABLE_EVENT_IOS_VERSION = 17;
 
 const IOS_ORIENTATIONS: Record<CameraOrientation, DeviceOrientation> = {
   portrait: 0,
@@ -39,7 +39,7 @@ function getIosOrientation({ x, y }: AccelerometerMeasurement): DeviceOrientatio
 
 /** Android has no such event. On iOS 16, a tilt can reset the camera to portrait without one. */
 function hasReliableOrientationEvent(): boolean {
-  return Platform.OS === 'ios' && parseInt(Platform.Version, 10) >= FIRST_IOS_VERSION_WITH_EVENTS;
+  return Platform.OS === 'ios' && parseInt(Platform.Version, 10) >= MIN_RELIABLE_EVENT_IOS_VERSION;
 }
 
 /** A tablet's sensor axes can be relative to landscape, so they must not rotate its photos. */
@@ -71,10 +71,12 @@ export function useCameraOrientation(activeFacing: CameraFacing | null): CameraO
     Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
     const subscription = Accelerometer.addListener((measurement) => {
       const sampledOrientation = getOrientation(measurement);
-      const isOutdated = Date.now() - lastSampleAtMsRef.current > MAX_SAMPLE_GAP_MS;
-      lastSampleAtMsRef.current = Date.now();
+      const nowMs = Date.now();
+      const sampleGapMs = nowMs - lastSampleAtMsRef.current;
+      lastSampleAtMsRef.current = nowMs;
       setMayAssumePortrait(sampledOrientation === null && !isTablet());
-      if (sampledOrientation !== null || isOutdated) setOrientation(sampledOrientation ?? 0);
+      if (sampledOrientation !== null) setOrientation(sampledOrientation);
+      else if (sampleGapMs > MAX_SAMPLE_GAP_MS) setOrientation(0);
     });
     return () => {
       subscription.remove();

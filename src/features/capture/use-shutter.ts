@@ -11,7 +11,7 @@ import { useServices } from '@/services/services';
 import { useAppStore } from '@/store/app-store';
 
 import { useCameraStore } from './camera/camera-context';
-import { getLandscapeRotation, isCameraAvailable } from './camera/camera-state';
+import { getLandscapeRotationDegrees, isCameraAvailable } from './camera/camera-state';
 import { initializeSitePosition } from './wrong-site/site-position';
 
 interface Shutter {
@@ -60,7 +60,8 @@ export function useShutter(
 
     try {
       const { uri: sourceUri, mayAssumePortrait } = await camera.takePhoto();
-      if (mayAssumePortrait) details.landscapeRotationDegrees = getLandscapeRotation(cameraState);
+      if (mayAssumePortrait)
+        details.landscapeRotationDegrees = getLandscapeRotationDegrees(cameraState);
       const jobId = saveQueue.enqueueSaveJob({ sourceUri, details, lateLocation });
       if (activePreset?.coordinates === null) {
         void initializeSitePosition(store, activePreset.id, shutterLocation);

@@ -10,7 +10,7 @@ function getNextPhotoNumber({ photos, loadFailures }: BatchState): number {
   return Math.max(0, ...[...photos, ...loadFailures].map(({ photoNumber }) => photoNumber)) + 1;
 }
 
-/** A file can replace a library photo without GPS, so even a full batch has room for it. */
+/** A file can replace a library photo without GPS, so even a full batch accepts it. */
 function countRetainedPhotos({ photos }: BatchState, source: PickerSource): number {
   if (source === 'photoLibrary') return photos.length;
   return photos.filter((photo) => photo.pickerSource === 'files' || hasPosition(photo)).length;

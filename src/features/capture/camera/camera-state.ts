@@ -66,8 +66,11 @@ export function applyOrientation(state: CameraState, orientation: DeviceOrientat
  * Returns the clockwise angle that makes a photo upright if the camera assumed portrait, or
  * undefined unless the phone is in landscape.
  */
-export function getLandscapeRotation({ orientation, facing }: CameraState): 90 | 270 | undefined {
-  // The cameras face opposite directions, so they see the same turn in opposite directions.
+export function getLandscapeRotationDegrees({
+  orientation,
+  facing,
+}: CameraState): 90 | 270 | undefined {
+  // The front camera's optical axis is reversed, which inverts the rotation.
   if (orientation === 90) return facing === 'back' ? 270 : 90;
   if (orientation === 270) return facing === 'back' ? 90 : 270;
   return undefined;
